@@ -1,0 +1,11 @@
+import NetInfo from '@react-native-community/netinfo';
+import { createStore } from 'zustand';
+import type { Connectivity } from '../shared/services';
+
+export function watchConnectivity(): Connectivity {
+  // On iOS NetInfo would otherwise call a Google host. It has to be told before the first listener.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+  const online = createStore<boolean>(() => true);
+  NetInfo.addEventListener(state => online.setState(state.isConnected !== false));
+  return { isOnline: online.getState, onChange: online.subscribe };
+}

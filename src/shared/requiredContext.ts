@@ -1,0 +1,14 @@
+import { createContext, use } from 'react';
+
+/** A context without a default, and the hook that reads it. */
+export function requiredContext<T>(name: string) {
+  const Context = createContext<T | null>(null);
+
+  function useRequired(): T {
+    const value = use(Context);
+    if (value === null) throw new Error(`${name} is not provided`);
+    return value;
+  }
+
+  return [Context, useRequired] as const;
+}

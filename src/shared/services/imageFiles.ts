@@ -1,0 +1,32 @@
+export interface ImageDownload {
+  url: string;
+  headers: Record<string, string>;
+  name: string;
+  signal: AbortSignal;
+  onProgress(received: number, total: number | null): void;
+}
+
+export interface DownloadResult {
+  status: number;
+  contentType: string;
+  /** The size that the server announced, if it did. */
+  expectedBytes: number | null;
+  bytes: number;
+}
+
+export interface ImageFolder {
+  /** Writes the answer's body to the named file, whatever its status. Follows no redirect. */
+  download(job: ImageDownload): Promise<DownloadResult>;
+  list(): Promise<{ name: string; bytes: number }[]>;
+  /** An address that `<Image>` can show. */
+  uri(name: string): Promise<string>;
+  rename(from: string, to: string): Promise<void>;
+  remove(name: string): Promise<void>;
+}
+
+/** Downloaded images, in one folder for each profile. */
+export interface ImageFiles {
+  folder(name: string): ImageFolder;
+  folders(): Promise<string[]>;
+  removeFolder(name: string): Promise<void>;
+}

@@ -1,0 +1,17 @@
+export { Banner, ScreenBanner, type Action } from './Banner';
+export { Button, IconButton } from './Button';
+export { Chip, ColorChip, Swatch } from './Chip';
+export { Icon, type IconName } from './Icon';
+export { Logo } from './Logo';
+export { Meter } from './Meter';
+export { Notice } from './Notice';
+export { Hairline, Panel, Section } from './Panel';
+export { Placeholder, PlaceholderRows } from './Placeholder';
+export { Row } from './Row';
+export { Page, Screen, type PageProps } from './Screen';
+export { Segments } from './Segments';
+export { ConfirmSheet, Sheet } from './Sheet';
+export { Tappable } from './Tappable';
+export { Text, type TextProps } from './Text';
+export { SearchBox, TextField } from './TextField';
+export { ToastHost, useToast } from './Toast';
