@@ -1,0 +1,50 @@
+export type TokenFault = 'incomplete' | 'invalid' | 'expired' | 'disabled' | 'address' | 'inactive';
+
+export type Cause =
+  | { kind: 'token'; fault: TokenFault }
+  | { kind: 'version'; version: string }
+  | { kind: 'redirect'; to: string }
+  /** NetBox itself failed, or something in front of it answered with an error of its own. */
+  | { kind: 'server'; status: number }
+  /** NetBox found the request invalid. `fields` are the ones that it objected to. */
+  | { kind: 'refused'; fields: string[] }
+  | { kind: 'tooLarge'; megabytes: number }
+  | { kind: 'tooLong'; characters: number }
+  | {
+      kind:
+        | 'offline'
+        | 'unreachable'
+        | 'certificate'
+        | 'timeout'
+        | 'cutOff'
+        | 'notApi'
+        | 'notImage'
+        | 'forbidden'
+        | 'gone'
+        | 'cancelled';
+    };
+
+/** The one error that leaves the NetBox layer. It never holds a request, a token or an answer. */
+export class Failure extends Error {
+  constructor(readonly why: Cause) {
+    super(why.kind);
+    this.name = 'Failure';
+  }
+}
+
+export const failedWith = (error: unknown, ...kinds: Cause['kind'][]): boolean =>
+  error instanceof Failure && kinds.includes(error.why.kind);
+
+/** Anything else was thrown while reading an answer, so that answer was not what NetBox sends. */
+export const asFailure = (error: unknown) =>
+  error instanceof Failure ? error : new Failure({ kind: 'notApi' });
+
+/** For a part that a least-privilege token may lack: gives null where it may not be read. */
+export async function ifReadable<T>(loading: Promise<T>): Promise<T | null> {
+  try {
+    return await loading;
+  } catch (error) {
+    if (failedWith(error, 'forbidden', 'gone')) return null;
+    throw error;
+  }
+}
