@@ -1,0 +1,134 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import type { ProductId } from '../../../shared/services/billing';
+import { makeStyles, space } from '../../../shared/theme';
+import { Banner, Button, Notice, Page, Panel, PlaceholderRows, Text } from '../../../shared/ui';
+import { useAccess } from '../access';
+import { LegalSheet, type LegalText } from '../components/LegalSheet';
+import { Masthead, Pitch } from '../components/Pitch';
+import { PlanChoice } from '../components/PlanChoice';
+import { usePlans, useStoreTasks, type Outcome } from '../hooks/usePaywall';
+
+export function PaywallScreen() {
+  const styles = useStyles();
+  const verdict = useStore(useAccess().store, state => state.verdict);
+  return (
+    <SafeAreaView edges={['top', 'left', 'right']} style={styles.screen}>
+      <Page contentContainerStyle={styles.page}>
+        <Masthead />
+        {verdict === 'unconfirmed' ? <Reconnect /> : <Offer lapsed={verdict === 'lapsed'} />}
+      </Page>
+    </SafeAreaView>
+  );
+}
+
+function OutcomeBanner({ outcome }: { outcome: Outcome | 'lapsed' }) {
+  const { t } = useTranslation();
+  return (
+    <Banner
+      tone={outcome === 'failed' || outcome === 'unreachable' ? 'danger' : 'warning'}
+      {...t(`access.outcomes.${outcome}`, { returnObjects: true })}
+    />
+  );
+}
+
+/** For someone who has paid. It offers nothing to buy. */
+function Reconnect() {
+  const { t } = useTranslation();
+  const { busy, outcome, check } = useStoreTasks();
+  return (
+    <>
+      <Notice
+        icon="cloud_off"
+        {...t('access.unconfirmed', { returnObjects: true })}
+        action={{ label: t('common.retry'), onPress: check, busy: busy !== undefined }}
+      />
+      {outcome && <OutcomeBanner outcome={outcome} />}
+    </>
+  );
+}
+
+function Offer({ lapsed }: { lapsed: boolean }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const access = useAccess();
+  const { products, reload } = usePlans();
+  const { busy, outcome, purchase, restore } = useStoreTasks();
+  const [preferred, setPreferred] = useState<ProductId>('annual');
+  const [legalText, setLegalText] = useState<LegalText>();
+
+  const chosen = products?.find(product => product.id === preferred) ?? products?.[0];
+  const storeSilent = products?.length === 0;
+  const news = outcome ?? (lapsed ? 'lapsed' : undefined);
+
+  function retry() {
+    reload();
+    void access.recheck();
+  }
+
+  return (
+    <>
+      <Pitch />
+      <View style={styles.gap} />
+      {news && !(storeSilent && news === 'unreachable') && <OutcomeBanner outcome={news} />}
+      {!products && (
+        <Panel>
+          <PlaceholderRows count={3} />
+        </Panel>
+      )}
+      {storeSilent && (
+        <Banner
+          tone="danger"
+          {...t('access.outcomes.unreachable', { returnObjects: true })}
+          action={{ label: t('common.retry'), onPress: retry }}
+        />
+      )}
+      {products && chosen && (
+        <PlanChoice products={products} chosen={chosen.id} onChoose={setPreferred} />
+      )}
+      <Button
+        label={t('access.purchase')}
+        disabled={!chosen}
+        busy={busy === 'purchase'}
+        onPress={() => chosen && purchase(chosen.id)}
+      />
+      <Text variant="caption" tone="muted" style={styles.terms}>
+        {t('access.renewal')}
+      </Text>
+      <View style={styles.links}>
+        <Button
+          variant="plain"
+          label={t('access.restore')}
+          busy={busy === 'restore'}
+          onPress={restore}
+        />
+        {(['terms', 'privacy'] as const).map(text => (
+          <Button
+            key={text}
+            variant="plain"
+            label={t(`legal.${text}.title`)}
+            onPress={() => setLegalText(text)}
+          />
+        ))}
+      </View>
+      {legalText && <LegalSheet text={legalText} onClose={() => setLegalText(undefined)} />}
+    </>
+  );
+}
+
+const useStyles = makeStyles(theme => ({
+  screen: { flex: 1, backgroundColor: theme.page },
+  page: {
+    maxWidth: 480,
+    justifyContent: 'center',
+    gap: space.md,
+    paddingTop: space.xxl,
+    paddingHorizontal: space.lg,
+  },
+  gap: { flexGrow: 1, maxHeight: space.xxl },
+  terms: { textAlign: 'center' },
+  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+}));
