@@ -1,0 +1,104 @@
+import { useState, type ComponentProps } from 'react';
+import { useController, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { failureText } from '../../../netbox/failureText';
+import { bestEffort } from '../../../shared/promises';
+import { useServices } from '../../../shared/services';
+import { Button, TextField, useToast } from '../../../shared/ui';
+import type { CleanFields, FieldFault, TypedFields } from '../serverFields';
+
+type Form = UseFormReturn<TypedFields, unknown, CleanFields>;
+
+interface FormFieldProps extends ComponentProps<typeof TextField> {
+  form: Form;
+  name: keyof TypedFields;
+}
+
+function FormField({ form, name, note, ...input }: FormFieldProps) {
+  const { t } = useTranslation();
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control: form.control, name });
+  const fault = fieldState.error?.type as FieldFault | undefined;
+  const words =
+    fault === 'token.incomplete'
+      ? failureText({ kind: 'token', fault: 'incomplete' })
+      : fault && t(`servers.faults.${fault}`, { returnObjects: true });
+  return (
+    <TextField
+      {...input}
+      ref={ref}
+      value={value}
+      onChangeText={onChange}
+      error={words?.title}
+      note={words?.advice ?? note}
+    />
+  );
+}
+
+interface ServerFieldsProps {
+  form: Form;
+  hasSavedToken: boolean;
+  onSubmit(): void;
+}
+
+export function ServerFields({ form, hasSavedToken, onSubmit }: ServerFieldsProps) {
+  const { t } = useTranslation();
+  const { clipboard } = useServices();
+  const toast = useToast();
+  const [masked, setMasked] = useState(true);
+  const toNext = { returnKeyType: 'next', submitBehavior: 'submit' } as const;
+
+  async function paste() {
+    const text = await bestEffort(clipboard.read());
+    if (text) form.setValue('token', text, { shouldDirty: true, shouldValidate: true });
+    else toast(t('servers.nothingToPaste'));
+  }
+
+  return (
+    <>
+      <FormField
+        {...toNext}
+        form={form}
+        name="name"
+        label={t('servers.name')}
+        placeholder={t('servers.nameExample')}
+        autoCapitalize="words"
+        onSubmitEditing={() => form.setFocus('url')}
+      />
+      <FormField
+        {...toNext}
+        form={form}
+        name="url"
+        label={t('servers.url')}
+        placeholder={t('servers.urlExample')}
+        inputMode="url"
+        mono
+        onSubmitEditing={() => form.setFocus('token')}
+      />
+      <FormField
+        form={form}
+        name="token"
+        label={t('servers.token')}
+        placeholder={t(hasSavedToken ? 'servers.tokenSaved' : 'servers.tokenExample')}
+        note={t(hasSavedToken ? 'servers.tokenKept' : 'servers.tokenNote')}
+        secureTextEntry={masked}
+        importantForAutofill="no"
+        returnKeyType="go"
+        mono
+        onSubmitEditing={onSubmit}
+        trailing={
+          <>
+            <Button variant="plain" label={t('servers.paste')} onPress={paste} />
+            <Button
+              variant="plain"
+              label={t(masked ? 'servers.show' : 'servers.hide')}
+              onPress={() => setMasked(!masked)}
+            />
+          </>
+        }
+      />
+    </>
+  );
+}

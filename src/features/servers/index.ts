@@ -1,0 +1,13 @@
+export { ServerBanner } from './components/ServerBanner';
+export { ServerSwitcher } from './components/ServerSwitcher';
+export { useServerCheck } from './hooks/useServerCheck';
+export {
+  createProfiles,
+  ProfilesContext,
+  useActiveProfile,
+  useProfiles,
+  type Profiles,
+} from './profiles';
+export { ServerFormScreen } from './screens/ServerFormScreen';
+export { ServersScreen } from './screens/ServersScreen';
+export { SetupScreen } from './screens/SetupScreen';
