@@ -1,0 +1,85 @@
+import { NavigationContainer, type LinkingOptions } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { PaywallScreen } from '../features/access';
+import { GalleryScreen } from '../features/gallery';
+import { ServerFormScreen, ServersScreen, SetupScreen } from '../features/servers';
+import { Logo, Notice } from '../shared/ui';
+import { WorkspaceContext, type Routes } from '../workspace';
+import { Home } from './Home';
+import type { Runtime } from './runtime';
+import { Stack, useNavigationTheme, useStackProps } from './stack';
+
+export interface GateProps {
+  runtime: Runtime;
+  /** Ties screens to addresses, where an entry point has an address bar. */
+  linking?: LinkingOptions<Routes>;
+}
+
+/** Registers only the screens that may be reached, so no link or address gets past it. */
+export function Gate({ runtime, linking }: GateProps) {
+  const { t } = useTranslation();
+  const verdict = useStore(runtime.access.store, state => state.verdict);
+  const profiles = useStore(runtime.profiles.store, state => state.status);
+  const themeKnown = useStore(runtime.appearance.store, state => state.loaded);
+  const workspace = useStore(runtime.current, state => state.workspace);
+  const theme = useNavigationTheme();
+  const stackProps = useStackProps();
+
+  if (!verdict || profiles === 'loading' || !themeKnown) {
+    return (
+      <View role="progressbar" aria-label={t('common.loading')} style={styles.launch}>
+        <Logo size={96} />
+      </View>
+    );
+  }
+  const open = verdict === 'open';
+  if (open && profiles === 'unreadable') {
+    return (
+      <Notice
+        icon="error"
+        {...t('common.storageUnreadable', { returnObjects: true })}
+        action={{ label: t('common.retry'), onPress: runtime.profiles.load }}
+      />
+    );
+  }
+
+  return (
+    <WorkspaceContext value={workspace}>
+      <NavigationContainer
+        theme={theme}
+        linking={linking}
+        documentTitle={{ enabled: false }}
+        onStateChange={workspace?.screenChanged}
+      >
+        <Stack.Navigator {...stackProps}>
+          {open ? (
+            // A new key drops every screen of the old workspace, with its history.
+            <Stack.Group navigationKey={workspace?.scope ?? 'setup'}>
+              {workspace ? (
+                <>
+                  <Stack.Screen name="Home" component={Home} />
+                  <Stack.Screen name="Gallery" component={GalleryScreen} options={GALLERY} />
+                </>
+              ) : (
+                <Stack.Screen name="Setup" component={SetupScreen} />
+              )}
+              <Stack.Screen name="Servers" component={ServersScreen} />
+              <Stack.Screen name="ServerForm" component={ServerFormScreen} />
+            </Stack.Group>
+          ) : (
+            <Stack.Screen name="Paywall" component={PaywallScreen} />
+          )}
+        </Stack.Navigator>
+      </NavigationContainer>
+    </WorkspaceContext>
+  );
+}
+
+/** A swipe there turns to another image, so it must not go back. */
+const GALLERY = { animation: 'fade', gestureEnabled: false } as const;
+
+const styles = StyleSheet.create({
+  launch: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,2 @@
+export { BookmarkStar, RemoveBookmark } from './components/BookmarkStar';
+export { BookmarksScreen } from './screens/BookmarksScreen';

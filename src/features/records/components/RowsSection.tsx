@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import { PREVIEW_ROWS, type ListPage } from '../../../netbox/records/lists';
+import { Button, Panel, Section } from '../../../shared/ui';
+import { useLinks, type Routes } from '../../../workspace';
+import { RecordRow } from './RecordRow';
+
+interface RowsSectionProps {
+  list: Routes['List'] & { title: string };
+  page: ListPage;
+}
+
+/** The count and first rows of a list, and the way to all of it. */
+export function RowsSection({ list, page }: RowsSectionProps) {
+  const { t } = useTranslation();
+  const seeAll = (
+    <Button
+      variant="plain"
+      label={t('records.seeAll')}
+      accessibilityHint={list.title}
+      {...useLinks().toList(list)}
+    />
+  );
+  return (
+    <Section title={list.title} count={page.count} accessory={seeAll}>
+      <Panel>
+        {page.rows.slice(0, PREVIEW_ROWS).map(record => (
+          <RecordRow key={record.url} record={record} />
+        ))}
+      </Panel>
+    </Section>
+  );
+}

@@ -1,0 +1,2 @@
+export { AppearanceContext, createAppearance } from './appearance';
+export { PreferencesScreen } from './screens/PreferencesScreen';
