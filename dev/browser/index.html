@@ -1,0 +1,16 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <meta name="referrer" content="no-referrer" />
+    <title>Rackpocket</title>
+    <link rel="icon" href="/logo.svg" />
+    <link rel="stylesheet" href="./preview.css" />
+  </head>
+  <body>
+    <main id="app"></main>
+    <aside id="panel"></aside>
+    <script type="module" src="./main.tsx"></script>
+  </body>
+</html>
