@@ -56,6 +56,7 @@ export function createLocalBilling(services: Pick<Services, 'storage' | 'clock' 
   }
 
   function buy(before: Account, productId: Product['id']): Account {
+    if (before.lifetime || before.subscription?.productId === productId) return before;
     if (productId === 'lifetime') return { ...before, lifetime: true };
     const subscription = { productId, since: clock.now(), withTrial: !before.trialUsed };
     return { ...before, subscription, trialUsed: true };
@@ -70,7 +71,7 @@ export function createLocalBilling(services: Pick<Services, 'storage' | 'clock' 
 
   const service: BillingService = {
     getEntitlement,
-    restore: getEntitlement,
+    restore: async () => (mode === 'cancel' ? 'cancelled' : getEntitlement()),
     async getProducts() {
       const { trialUsed } = await reach();
       return PRODUCT_IDS.filter(id => !(mode === 'planMissing' && id === 'annual')).map(id => ({

@@ -9,8 +9,8 @@ import { storedDocument } from '../../shared/storedDocument';
 import { TRUST_MS, verdictOn, type Verdict } from './gate';
 
 const STORE_TIMEOUT_MS = 15_000;
-/** With nothing trusted, launch gives the store this long, so that a payer sees no paywall. */
-const LAUNCH_WAIT_MS = 3000;
+/** With nothing trusted, the store gets this long to answer, so that a payer sees no paywall. */
+const PAYWALL_DELAY_MS = 3000;
 /** A timer does not notice that the clock was changed, so the gate also looks this often. */
 const LOOK_AGAIN_MS = 60_000;
 
@@ -24,9 +24,12 @@ const schema = z.object({
 
 interface AccessState {
   entitlement: Entitlement | null;
-  /** Null until launch knows which side of the gate to show. */
+  /** Null while it is not yet known which side of the gate to show. */
   verdict: Verdict | null;
 }
+
+/** What the user is told after a dealing with the store. Buying and cancelling need no words. */
+export type Outcome = 'pending' | 'failed' | 'restored' | 'nothingToRestore' | 'unreachable';
 
 export type Access = ReturnType<typeof createAccess>;
 
@@ -44,16 +47,17 @@ export function createAccess(
   let asked = 0;
   let newest = 0;
 
+  const verdictNow = () => verdictOn(store.getState().entitlement, clock.now());
+
   function decide(entitlement = store.getState().entitlement) {
     stopTimer?.();
     if (!running) return;
     const now = clock.now();
     store.setState({ entitlement, verdict: verdictOn(entitlement, now) });
     const left = entitlement ? Date.parse(entitlement.checkedAt) + TRUST_MS - now : 0;
-    stopTimer = clock.after(left > 0 ? Math.min(left, LOOK_AGAIN_MS) : LOOK_AGAIN_MS, () => {
-      decide();
-      if (store.getState().verdict === 'unconfirmed') void check();
-    });
+    stopTimer = clock.after(left > 0 ? Math.min(left, LOOK_AGAIN_MS) : LOOK_AGAIN_MS, () =>
+      verdictNow() === 'unconfirmed' ? recheck() : decide(),
+    );
   }
 
   async function accept(answer: Entitlement, number: number) {
@@ -66,57 +70,69 @@ export function createAccess(
     await bestEffort(inTurn(() => stored.write(entitlement)));
   }
 
-  /** Gives the store's answer, or nothing where the check failed. */
-  async function ask(question: () => Promise<Entitlement>) {
-    const number = ++asked;
+  /** Gives the store's answer, or nothing where it failed. */
+  async function ask<Answer>(question: () => Promise<Answer>) {
     const answer = connectivity.isOnline() ? await bestEffort(question()) : undefined;
     // Offline, a store answers from its own cache, which proves nothing.
-    if (!answer || !connectivity.isOnline()) return undefined;
-    await accept(answer, number);
-    return answer;
+    return connectivity.isOnline() ? answer : undefined;
   }
 
   const inTime = <T>(work: Promise<T>) => withDeadline(clock, STORE_TIMEOUT_MS, work);
-  const check = () => ask(() => inTime(billing.getEntitlement()));
+
+  async function check() {
+    const number = ++asked;
+    const answer = await ask(() => inTime(billing.getEntitlement()));
+    if (answer) await accept(answer, number);
+    return answer;
+  }
 
   async function recall() {
     const entitlement = await bestEffort(stored.read());
     if (entitlement && newest === 0) store.setState({ entitlement });
   }
 
-  async function launch() {
-    await recall();
+  async function recheck(): Promise<Outcome | undefined> {
+    if (!store.getState().entitlement) await recall();
     const checking = check();
-    if (verdictOn(store.getState().entitlement, clock.now()) !== 'open') {
-      await bestEffort(withDeadline(clock, LAUNCH_WAIT_MS, checking));
+    const { verdict } = store.getState();
+    const paywallIsNext = verdictNow() !== 'open' && (verdict === null || verdict === 'open');
+    if (paywallIsNext && connectivity.isOnline()) {
+      stopTimer?.();
+      store.setState({ verdict: null });
+      await bestEffort(withDeadline(clock, PAYWALL_DELAY_MS, checking));
     }
     decide();
-  }
-
-  async function recheck() {
-    // The read at launch may have failed.
-    if (!store.getState().entitlement) await recall();
-    if (store.getState().verdict) decide();
-    return check();
+    return (await checking) ? undefined : 'unreachable';
   }
 
   return {
     store,
     recheck,
-    products: () => inTime(billing.getProducts()),
-    /** Has no deadline, as the store may be asking for a password. */
-    restore: () => ask(() => billing.restore()),
+    products: () => ask(() => inTime(billing.getProducts())),
 
-    async purchase(productId: ProductId) {
-      const result = await bestEffort(billing.purchase(productId));
-      if (result?.outcome === 'bought') await accept(result.entitlement, ++asked);
-      return result?.outcome ?? 'failed';
+    /** Has no deadline, as the store may be asking for a password. */
+    async restore(): Promise<Outcome | undefined> {
+      const number = ++asked;
+      const answer = await ask(() => billing.restore());
+      if (!answer) return 'unreachable';
+      if (answer === 'cancelled') return undefined;
+      // What it finds counts as a purchase: a check made behind the prompt cannot undo it.
+      await accept(answer, answer.active ? ++asked : number);
+      return answer.active ? 'restored' : 'nothingToRestore';
+    },
+
+    async purchase(productId: ProductId): Promise<Outcome | undefined> {
+      if (!connectivity.isOnline()) return 'unreachable';
+      const result = (await bestEffort(billing.purchase(productId))) ?? { outcome: 'failed' };
+      if (result.outcome === 'pending' || result.outcome === 'failed') return result.outcome;
+      if (result.outcome === 'bought') await accept(result.entitlement, ++asked);
+      return undefined;
     },
 
     /** Returns the way to stop. */
     start() {
       running = true;
-      void launch();
+      void recheck();
       const stops = [
         onForeground(recheck),
         billing.onChange(recheck),

@@ -1,9 +1,11 @@
 export const PRODUCT_IDS = ['monthly', 'annual', 'lifetime'] as const;
 export type ProductId = (typeof PRODUCT_IDS)[number];
 
+export const PERIOD_UNITS = ['day', 'week', 'month', 'year'] as const;
+
 export interface Period {
   count: number;
-  unit: 'day' | 'week' | 'month' | 'year';
+  unit: (typeof PERIOD_UNITS)[number];
 }
 
 export interface Product {
@@ -35,7 +37,8 @@ export type PurchaseResult =
 export interface BillingService {
   getProducts(): Promise<Product[]>;
   purchase(productId: ProductId): Promise<PurchaseResult>;
-  restore(): Promise<Entitlement>;
+  /** The store may ask for a password, which the user can cancel. */
+  restore(): Promise<Entitlement | 'cancelled'>;
   getEntitlement(): Promise<Entitlement>;
   /** Calls back when the store announces a change by itself. Returns the way to stop. */
   onChange(listener: () => void): () => void;

@@ -7,7 +7,7 @@ import { useOpenUrl } from '../../../shared/hooks/useOpenUrl';
 import { useServices } from '../../../shared/services';
 import { Chip, Panel, Row, useToast } from '../../../shared/ui';
 import { useAccess } from '../access';
-import { useStoreTasks } from '../hooks/usePaywall';
+import { useStoreTasks } from '../hooks/useStoreTasks';
 
 const manageUrl = () =>
   Platform.OS === 'ios'

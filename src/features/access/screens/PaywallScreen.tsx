@@ -6,11 +6,12 @@ import { useStore } from 'zustand';
 import type { ProductId } from '../../../shared/services/billing';
 import { makeStyles, space } from '../../../shared/theme';
 import { Banner, Button, Notice, Page, Panel, PlaceholderRows, Text } from '../../../shared/ui';
-import { useAccess } from '../access';
+import { useAccess, type Outcome } from '../access';
 import { LegalSheet, type LegalText } from '../components/LegalSheet';
 import { Masthead, Pitch } from '../components/Pitch';
 import { PlanChoice } from '../components/PlanChoice';
-import { usePlans, useStoreTasks, type Outcome } from '../hooks/usePaywall';
+import { usePlans } from '../hooks/usePlans';
+import { useStoreTasks } from '../hooks/useStoreTasks';
 
 export function PaywallScreen() {
   const styles = useStyles();
