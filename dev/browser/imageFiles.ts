@@ -24,13 +24,30 @@ async function download(folder: Cache, { url, headers, name, signal, onProgress 
   return { status: answer.status, contentType, expectedBytes, bytes };
 }
 
+/** By `folder/name`. A file keeps one address for as long as it exists, as it does on a phone. */
+const addresses = new Map<string, string>();
+
+function revokeAddresses(isGone: (path: string) => boolean) {
+  for (const [path, address] of addresses) {
+    if (!isGone(path)) continue;
+    URL.revokeObjectURL(address);
+    addresses.delete(path);
+  }
+}
+
 /** Each folder is one of the browser's named caches. */
 export const imageFiles: ImageFiles = {
   folders: () => caches.keys(),
-  removeFolder: async name => void (await caches.delete(name)),
+  async removeFolder(name) {
+    await caches.delete(name);
+    revokeAddresses(path => path.startsWith(`${name}/`));
+  },
   folder(folderName) {
     const open = () => caches.open(folderName);
-    const remove = async (name: string) => void (await (await open()).delete(pathOf(name)));
+    async function remove(name: string) {
+      await (await open()).delete(pathOf(name));
+      revokeAddresses(path => path === `${folderName}/${name}`);
+    }
     async function read(name: string) {
       const file = await (await open()).match(pathOf(name));
       if (!file) throw new Error(`No file ${name}`);
@@ -38,7 +55,13 @@ export const imageFiles: ImageFiles = {
     }
     return {
       download: async job => download(await open(), job),
-      uri: async name => URL.createObjectURL(await (await read(name)).blob()),
+      async uri(name) {
+        const file = await (await read(name)).blob();
+        const path = `${folderName}/${name}`;
+        const address = addresses.get(path) ?? URL.createObjectURL(file);
+        addresses.set(path, address);
+        return address;
+      },
       remove,
       async rename(from, to) {
         await (await open()).put(pathOf(to), await read(from));

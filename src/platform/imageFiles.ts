@@ -1,42 +1,96 @@
+import { Networking } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
+import { bestEffort, withDeadline } from '../shared/promises';
 import type { DownloadResult, ImageDownload, ImageFiles } from '../shared/services/imageFiles';
+import { clock } from './clock';
+
+declare module 'react-native' {
+  /** React Native exports this, and its default types leave it out. */
+  export const Networking: { clearCookies(done: (hadAny: boolean) => void): void };
+}
+
+const PROGRESS_INTERVAL_MS = 200;
+/** Android keeps cookies in its WebView, and never answers on a phone that has none. */
+const COOKIE_DEADLINE_MS = 1000;
 
 const { fs } = BlobUtil;
 const root = () => `${fs.dirs.CacheDir}/images`;
 
-const entriesOf = async (path: string) => ((await fs.exists(path)) ? fs.lstat(path) : []);
+const sizeOf = async (path: string) => Number((await fs.stat(path)).size);
 
-async function download(folder: string, job: ImageDownload): Promise<DownloadResult> {
-  const path = `${folder}/${job.name}`;
-  const task = BlobUtil.config({ path, followRedirect: false }).fetch('GET', job.url, job.headers);
-  void task.progress({ interval: 200 }, (received, total) =>
-    job.onProgress(Number(received), Number(total) > 0 ? Number(total) : null),
-  );
-  job.signal.addEventListener('abort', () => void task.cancel());
-  const { status, headers } = (await task).info();
-  const answer = new Headers(headers);
+/** Android gives null for a file that was renamed while it listed the folder. */
+const entriesOf = async (path: string) =>
+  (await fs.exists(path)) ? (await fs.lstat(path)).filter(Boolean) : [];
+
+/** Android refuses to remove what is not there. */
+async function remove(path: string) {
+  try {
+    await fs.unlink(path);
+  } catch (error) {
+    if (await fs.exists(path)) throw error;
+  }
+}
+
+function clearCookies() {
+  const cleared = new Promise(resolve => Networking.clearCookies(resolve));
+  return bestEffort(withDeadline(clock, COOKIE_DEADLINE_MS, cleared));
+}
+
+async function transfer(path: string, { url, headers, signal, onProgress }: ImageDownload) {
+  if (signal.aborted) throw new Error('Cancelled');
+  const task = BlobUtil.config({ path, followRedirect: false }).fetch('GET', url, headers);
+  const cancel = () => void task.cancel();
+  let ended = false;
+
+  void task.progress({ interval: PROGRESS_INTERVAL_MS }, async (received, total) => {
+    // iOS misses a cancel that comes before it has started the request.
+    if (signal.aborted) return cancel();
+    if (total > 0) return onProgress(received, total);
+    // Where the server announces no size, `received` stays 0 until the end.
+    const written = await bestEffort(sizeOf(path));
+    if (!ended) onProgress(written ?? 0, null);
+  });
+  signal.addEventListener('abort', cancel);
+  try {
+    return (await task).info();
+  } finally {
+    ended = true;
+    signal.removeEventListener('abort', cancel);
+  }
+}
+
+async function download(path: string, job: ImageDownload): Promise<DownloadResult> {
+  // The library always sends and stores cookies, so its jar is emptied before and after.
+  await clearCookies();
+  const { status, headers } = await transfer(path, job).finally(clearCookies);
+  const header = (wanted: string) =>
+    Object.entries<string>(headers ?? {}).find(([name]) => name.toLowerCase() === wanted)?.[1];
   return {
     status,
-    contentType: answer.get('content-type') ?? '',
-    expectedBytes: Number(answer.get('content-length')) || null,
-    bytes: Number((await fs.stat(path)).size),
+    contentType: header('content-type') ?? '',
+    // iOS unpacks a compressed answer and still gives its packed length.
+    expectedBytes: header('content-encoding') ? null : Number(header('content-length')) || null,
+    bytes: await sizeOf(path),
   };
 }
 
 export const imageFiles: ImageFiles = {
   folder(name) {
     const folder = `${root()}/${name}`;
+    const pathOf = (file: string) => `${folder}/${file}`;
     return {
-      download: job => download(folder, job),
+      download: job => download(pathOf(job.name), job),
       list: async () =>
         (await entriesOf(folder)).map(file => ({ name: file.filename, bytes: Number(file.size) })),
-      uri: async file => `file://${folder}/${file}`,
+      uri: async file => `file://${pathOf(file)}`,
       async rename(from, to) {
-        await fs.mv(`${folder}/${from}`, `${folder}/${to}`);
+        // iOS refuses to move onto a file.
+        await remove(pathOf(to));
+        await fs.mv(pathOf(from), pathOf(to));
       },
-      remove: file => fs.unlink(`${folder}/${file}`),
+      remove: file => remove(pathOf(file)),
     };
   },
   folders: async () => (await entriesOf(root())).map(folder => folder.filename),
-  removeFolder: name => fs.unlink(`${root()}/${name}`),
+  removeFolder: name => remove(`${root()}/${name}`),
 };

@@ -1,3 +1,2 @@
-import type { RecordRef } from '../../netbox/records/model';
-export const GalleryStrip = (_: { record: RecordRef }) => null;
-export const GalleryScreen = () => null;
+export { GalleryStrip } from './components/GalleryStrip';
+export { GalleryScreen } from './screens/GalleryScreen';

@@ -30,14 +30,24 @@ function imageUrlOf(source: Source): string {
   return isOwn ? image.pathname + image.search : written;
 }
 
+/**
+ * What an image is called on the phone. Its URL is no use for that: a signed one changes with each
+ * call. The name has no extension, because iOS decodes a `.jpg` or `.png` whole, even for a
+ * thumbnail, and any other file at the size of its view.
+ */
+export const fileNameOf = ({ id, lastUpdated }: ImageAttachment) =>
+  `${id}-${Date.parse(lastUpdated ?? '') || 0}`;
+
 export const imagesOf = (record: RecordRef): Resource<ImageAttachment[]> => ({
   key: `images:${pathOf(record)}`,
   async load(api) {
     const objectType = objectTypeOf(record.type);
     if (!objectType) return [];
     const filter = { object_type: objectType, object_id: record.id, fields: FIELDS };
-    return (await getAll(api, 'extras/image-attachments', filter)).flatMap(source => {
-      const id = source.number('id');
+    const sources = await getAll(api, 'extras/image-attachments', filter);
+    // A row can come on two pages.
+    const byId = new Map(sources.map(source => [source.number('id'), source]));
+    return [...byId].flatMap(([id, source]) => {
       if (id === undefined) return [];
       return {
         id,

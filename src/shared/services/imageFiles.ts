@@ -15,12 +15,17 @@ export interface DownloadResult {
 }
 
 export interface ImageFolder {
-  /** Writes the answer's body to the named file, whatever its status. Follows no redirect. */
+  /**
+   * Writes the answer's body to the named file, whatever its status, and makes the folder if need
+   * be. It follows no redirect, and neither sends nor keeps a cookie.
+   */
   download(job: ImageDownload): Promise<DownloadResult>;
   list(): Promise<{ name: string; bytes: number }[]>;
   /** An address that `<Image>` can show. */
   uri(name: string): Promise<string>;
+  /** Replaces any file that has the new name. */
   rename(from: string, to: string): Promise<void>;
+  /** A file that is not there counts as removed. */
   remove(name: string): Promise<void>;
 }
 
@@ -28,5 +33,6 @@ export interface ImageFolder {
 export interface ImageFiles {
   folder(name: string): ImageFolder;
   folders(): Promise<string[]>;
+  /** A folder that is not there counts as removed. */
   removeFolder(name: string): Promise<void>;
 }
