@@ -7,16 +7,25 @@ import {
   type Endpoint,
   type Item,
 } from './dataset';
-import { forbiddenReply, jsonReply, missingReply, type Call, type Reply } from './reply';
+import {
+  API_HEADERS,
+  forbiddenReply,
+  jsonReply,
+  missingReply,
+  type Call,
+  type Reply,
+} from './reply';
 
 function withObject(data: Dataset, bookmark: Item): Item {
   const [path = '', endpoint] =
     Object.entries(data.endpoints).find(([, one]) => one.objectType === bookmark.object_type) ?? [];
   const record = findRecord(data, path, bookmark.object_id);
+  // Only a record's own endpoint works out its counts.
+  const fields = endpoint?.briefFields.filter(field => !field.endsWith('_count'));
   return {
     ...bookmark,
     display: record?.display ?? `Bookmark object (${bookmark.id})`,
-    object: record && endpoint ? pick(record, endpoint.briefFields) : null,
+    object: record && fields ? pick(record, fields) : null,
   };
 }
 
@@ -60,7 +69,7 @@ function create(call: Call, bookmarks: Endpoint): Reply {
     created: new Date().toISOString(),
   });
   bookmarks.records = [...bookmarks.records, bookmark];
-  return jsonReply(201, bookmark);
+  return jsonReply(201, bookmark, { Location: bookmark.url });
 }
 
 /** POST without an id, and DELETE with one. */
@@ -71,5 +80,5 @@ export function changeBookmarks(call: Call, bookmarks: Endpoint, id: string | un
   const isTarget = (bookmark: Item) => bookmark.id === Number(id);
   if (!visibleBookmarks(call, bookmarks).some(isTarget)) return missingReply(bookmarks.objectType);
   bookmarks.records = bookmarks.records.filter(bookmark => !isTarget(bookmark));
-  return { status: 204, headers: { 'API-Version': '4.6' }, body: '' };
+  return { status: 204, headers: API_HEADERS, body: '' };
 }

@@ -20,24 +20,16 @@ const under =
   record =>
     lineage(data, tree, idOf(record, key)).includes(id);
 
-/** For a link that may name a site or a location, such as a prefix's scope. */
-function placeFilters(key: string, holders: (record: Item) => unknown[]): Record<string, Filter> {
-  const linked = (record: Item, type: string) =>
-    holders(record).flatMap(holder =>
-      at(holder, `${key}_type`) === type ? idOf(holder, key) : [],
-    );
-  return {
-    site_id: (id, data) => record =>
-      linked(record, 'dcim.site').includes(id) ||
-      linked(record, 'dcim.location').some(
-        location => idOf(findRecord(data, 'dcim/locations', location), 'site') === id,
-      ),
-    location_id: (id, data) => record =>
-      linked(record, 'dcim.location').some(location =>
-        lineage(data, 'dcim/locations', location).includes(id),
-      ),
-  };
-}
+/** The id in a link that may name any of several types, such as a prefix's scope. */
+const idIfOfType = (holder: unknown, key: string, type: string) =>
+  at(holder, `${key}_type`) === type ? idOf(holder, key) : undefined;
+
+/** The site that such a link names, or that holds the location which it names. */
+const siteIn = (data: Dataset, holder: unknown, key: string) =>
+  idIfOfType(holder, key, 'dcim.site') ??
+  idOf(findRecord(data, 'dcim/locations', idIfOfType(holder, key, 'dcim.location')), 'site');
+
+const sidesOf = (circuit: Item) => [circuit.termination_a, circuit.termination_z];
 
 /** A stack's master also has its members' interfaces, except those for management. */
 const ofDeviceOrItsStack: Filter = (id, data) => {
@@ -53,6 +45,14 @@ const ofDeviceOrItsStack: Filter = (id, data) => {
 
 const vlansOf = (port: unknown) =>
   [at(port, 'untagged_vlan'), ...items(at(port, 'tagged_vlans'))].map(vlan => idOf(vlan));
+
+const carrying: Filter = id => port => [...vlansOf(port), idOf(port, 'qinq_svlan')].includes(id);
+
+/** NetBox's SQL join lists a port once for each tagged VLAN, where it was found by another VLAN. */
+function asJoined(port: Item, vlanId: string) {
+  const tagged = items(port.tagged_vlans).map(vlan => idOf(vlan));
+  return tagged.length === 0 || tagged.includes(vlanId) ? [port] : tagged.map(() => port);
+}
 
 const onPort =
   (endpoint: string): Filter =>
@@ -98,10 +98,11 @@ const FILTERS: Record<string, Record<string, Filter>> = {
   'dcim/devices': {
     location_id: under('dcim/locations', 'location'),
     role_id: under('dcim/device-roles', 'role'),
+    platform_id: under('dcim/platforms', 'platform'),
   },
   'dcim/interfaces': {
     virtual_chassis_member_or_master_id: ofDeviceOrItsStack,
-    vlan_id: id => port => [...vlansOf(port), idOf(port, 'qinq_svlan')].includes(id),
+    vlan_id: carrying,
     mac_address(mac) {
       const digits = (text: unknown) => String(text).replace(/\W/g, '').toLowerCase();
       const wanted = digits(mac);
@@ -109,7 +110,7 @@ const FILTERS: Record<string, Record<string, Filter>> = {
         items(port.mac_addresses).some(own => digits(at(own, 'mac_address')) === wanted);
     },
   },
-  'virtualization/interfaces': { vlan_id: id => port => vlansOf(port).includes(id) },
+  'virtualization/interfaces': { vlan_id: carrying },
   'dcim/cables': {
     site_id: endsIn('site'),
     rack_id: endsIn('rack'),
@@ -120,10 +121,20 @@ const FILTERS: Record<string, Record<string, Filter>> = {
           at(end, 'object_type') === 'circuits.circuittermination' && idOf(end, 'object') === id,
       ),
   },
-  'circuits/circuits': placeFilters('termination', one => [one.termination_a, one.termination_z]),
-  'circuits/circuit-group-assignments': { circuit_id: id => one => idOf(one, 'member') === id },
+  'circuits/circuits': {
+    site_id: (id, data) => circuit =>
+      sidesOf(circuit).some(side => siteIn(data, side, 'termination') === id),
+    // Unlike any other, this one does not look into child locations.
+    location_id: id => circuit =>
+      sidesOf(circuit).some(side => idIfOfType(side, 'termination', 'dcim.location') === id),
+  },
+  'circuits/circuit-group-assignments': {
+    circuit_id: id => one => idIfOfType(one, 'member', 'circuits.circuit') === id,
+  },
   'ipam/prefixes': {
-    ...placeFilters('scope', prefix => [prefix]),
+    site_id: (id, data) => prefix => siteIn(data, prefix, 'scope') === id,
+    location_id: (id, data) => prefix =>
+      lineage(data, 'dcim/locations', idIfOfType(prefix, 'scope', 'dcim.location')).includes(id),
     within: outer => prefix => covers(outer, prefix.prefix, 1),
     contains: inner => prefix => covers(prefix.prefix, inner, inner.includes('/') ? 0 : 1),
   },
@@ -182,13 +193,15 @@ function filterNamed(name: string, endpoint: string, sample: Item): Filter | und
 /** As in NetBox, a filter's values are alternatives, and an unknown filter is ignored. */
 export function filtered(data: Dataset, endpoint: string, records: Item[], query: URLSearchParams) {
   const [sample] = records;
-  return [...new Set(query.keys())].reduce((matching, name) => {
+  const found = [...new Set(query.keys())].reduce((matching, name) => {
     const filter = sample && filterNamed(name, endpoint, sample);
     const values = query.getAll(name).filter(value => value.trim() !== '');
     if (!filter || values.length === 0) return matching;
     const tests = values.map(value => filter(value.trim(), data));
     return matching.filter(record => tests.some(test => test(record)));
   }, records);
+  const vlanId = query.get('vlan_id');
+  return vlanId ? found.flatMap(record => asJoined(record, vlanId)) : found;
 }
 
 const CHECKED_IDS: Record<string, string> = {

@@ -10,9 +10,9 @@ export interface Login {
 }
 
 const TEN_TYPES = [
-  ...['sites', 'locations', 'racks', 'devices', 'interfaces', 'cables'].map(name => `dcim/${name}`),
-  ...['prefixes', 'ip-addresses', 'vlans'].map(name => `ipam/${name}`),
   'circuits/circuits',
+  ...['interfaces', 'cables', 'devices', 'racks', 'sites', 'locations'].map(name => `dcim/${name}`),
+  ...['prefixes', 'ip-addresses', 'vlans'].map(name => `ipam/${name}`),
 ];
 
 const login = (key: string, about: string, differences: Partial<Login> = {}): Login => ({
@@ -34,12 +34,13 @@ export const LOGINS = {
     user: { id: 9, username: 'racks-only', reads: ['dcim/racks'] },
   }),
   admin: login('admin', 'a superuser', { user: { id: 1, username: 'admin', superuser: true } }),
-  expiring: login('expiring', 'expires in six days', { expiresInDays: 6 }),
   expired: login('expired', 'has expired', { expiresInDays: -1, rejection: 'Token expired' }),
+  expiring: login('expiring', 'expires in six days', { expiresInDays: 6 }),
   disabled: login('disabled', 'is disabled', { rejection: 'Token disabled' }),
   'other-network': login('othernetwork', 'is not allowed from this address', {
     rejection: 'Source IP 127.0.0.1 is not permitted to authenticate using this token.',
   }),
+  v1: login('v1', 'is a v1 token, which the app does not take', { token: '1'.repeat(40) }),
 };
 
 export const mayRead = ({ user }: Login, endpoint: string) =>

@@ -20,17 +20,24 @@ export interface Call {
   say(english: string, german: string): string;
 }
 
-export const jsonReply = (status: number, json: unknown): Reply => ({
+/** NetBox sends these with every answer from under `/api/`. */
+export const API_HEADERS = { 'API-Version': '4.6' };
+
+export const jsonReply = (status: number, json: unknown, headers = {}): Reply => ({
   status,
-  headers: { 'Content-Type': 'application/json', 'API-Version': '4.6' },
+  headers: { 'Content-Type': 'application/json', ...API_HEADERS, ...headers },
   body: JSON.stringify(json),
 });
 
-export const htmlReply = (status: number, title: string, headers = {}): Reply => ({
+/** Django calls whatever it sends HTML, a redirect's empty body too. */
+export const bareReply = (status: number, body: string, headers = {}): Reply => ({
   status,
   headers: { 'Content-Type': 'text/html; charset=utf-8', ...headers },
-  body: `<!DOCTYPE html><html><body><h1>${title}</h1></body></html>`,
+  body,
 });
+
+export const htmlReply = (status: number, title: string, headers = {}) =>
+  bareReply(status, `<!DOCTYPE html><html><body><h1>${title}</h1></body></html>`, headers);
 
 export const forbiddenReply = ({ say }: Call) =>
   jsonReply(403, {

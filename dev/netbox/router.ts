@@ -1,10 +1,11 @@
 import type { IncomingHttpHeaders } from 'node:http';
 import { extname } from 'node:path';
 import type { Behaviour } from './behaviour';
-import { DATA_ORIGIN, type Dataset } from './dataset';
+import { DATA_ORIGIN, pick, type Dataset } from './dataset';
+import { filtered } from './filters';
 import { mayRead, type Login } from './logins';
 import { recordsReply } from './records';
-import { htmlReply, jsonReply, pageReply, type Call, type Reply } from './reply';
+import { bareReply, htmlReply, jsonReply, pageReply, type Call, type Reply } from './reply';
 
 export interface SeenRequest {
   method: string;
@@ -32,19 +33,20 @@ function authenticate({ logins, behaviour }: ServerState, header = ''): Login | 
   if (!token || more.length > 0) {
     return 'Invalid authorization header: Must be in the form "Bearer <key>.<token>" or "Token <token>"';
   }
+  const login = Object.values(logins).find(known => known.token === token);
+  if (login) return login.rejection ?? login;
   if (!token.startsWith('nbt_')) return 'Invalid v1 token';
   if (!token.includes('.')) {
     return "Invalid authorization header: Could not parse key from v2 token. Did you mean to use 'Token' instead of 'Bearer'?";
   }
-  const login = Object.values(logins).find(known => known.token === token);
-  return login ? (login.rejection ?? login) : 'Invalid v2 token';
+  return 'Invalid v2 token';
 }
 
 function mediaReply({ data, behaviour }: ServerState, path: string, login: Login | string): Reply {
   if (login === NO_CREDENTIALS) {
-    return htmlReply(302, '', { Location: `${behaviour.subPath}/login/?next=${path}` });
+    return bareReply(302, '', { Location: `${behaviour.subPath}/login/?next=${path}` });
   }
-  if (typeof login === 'string') return htmlReply(403, 'Invalid token');
+  if (typeof login === 'string') return bareReply(403, 'Invalid token');
   const body =
     mayRead(login, 'extras/image-attachments') && data.media(path.slice('/media/'.length));
   if (!body) return htmlReply(404, 'Page Not Found');
@@ -52,13 +54,77 @@ function mediaReply({ data, behaviour }: ServerState, path: string, login: Login
   return { status: 200, headers: { 'Content-Type': `image/${format}` }, body };
 }
 
+const statusReply = (version: string) =>
+  jsonReply(200, {
+    'django-version': '6.0.3',
+    hostname: 'netbox',
+    installed_apps: {
+      django_filters: '25.2',
+      django_prometheus: '2.5.0',
+      django_rq: '4.2.0',
+      django_tables2: '2.7.5',
+      drf_spectacular: '0.30.0',
+      mptt: '0.18.0',
+      rest_framework: '3.17.0',
+      social_django: '6.0.1',
+      taggit: '6.1.0',
+      timezone_field: '7.2.2',
+    },
+    'netbox-version': version,
+    'netbox-full-version': version,
+    plugins: {},
+    'python-version': '3.12.15',
+    'rq-workers-running': 0,
+  });
+
+function userReply({ login, data }: Call): Reply {
+  if (login === ANYONE) return jsonReply(403, { detail: NO_CREDENTIALS });
+  const { id, username, superuser, reads = Object.keys(data.endpoints) } = login.user;
+  const permission = {
+    id: 2,
+    url: `${DATA_ORIGIN}/api/users/permissions/2/`,
+    display: `${username} view`,
+    name: `${username} view`,
+    description: '',
+    enabled: true,
+    object_types: reads.flatMap(path => data.endpoints[path]?.objectType ?? []),
+    actions: ['view'],
+  };
+  return jsonReply(200, {
+    id,
+    url: `${DATA_ORIGIN}/api/users/users/${id}/`,
+    display_url: `${DATA_ORIGIN}/users/users/${id}/`,
+    display: username,
+    username,
+    first_name: '',
+    last_name: '',
+    email: '',
+    is_active: true,
+    date_joined: '2026-01-05T09:00:00Z',
+    last_login: null,
+    groups: [],
+    permissions: superuser ? [] : [permission],
+  });
+}
+
+/** A user sees their own tokens and a superuser everyone's, newest first. A v1 token has no key. */
 function tokensReply(call: Call, { logins }: ServerState): Reply {
-  const own = Object.values(logins).filter(({ user }) => user.id === call.login.user.id);
-  return pageReply(call, own, ({ token, mayWrite, expiresInDays: days }) => ({
-    key: token.slice('nbt_'.length, token.indexOf('.')),
-    expires: days === undefined ? null : new Date(Date.now() + days * DAY_MS).toISOString(),
-    write_enabled: mayWrite,
-  }));
+  const asker = call.login.user;
+  const tokens = Object.values(logins)
+    .map(({ token, user, mayWrite, expiresInDays: days }, index) => ({
+      id: index + 1,
+      user,
+      key: /^nbt_(\w+)\./.exec(token)?.[1] ?? null,
+      expires: days === undefined ? null : new Date(Date.now() + days * DAY_MS).toISOString(),
+      write_enabled: mayWrite,
+    }))
+    .filter(({ user }) => asker.superuser || user.id === asker.id)
+    .reverse();
+  return pageReply(
+    call,
+    filtered(call.data, 'users/tokens', tokens, call.url.searchParams),
+    token => pick(token, ['key', 'expires', 'write_enabled']),
+  );
 }
 
 /** What NetBox would answer. */
@@ -71,7 +137,7 @@ export function replyTo(request: SeenRequest, state: ServerState): Reply {
   if (url.pathname.startsWith('/media/')) return mediaReply(state, url.pathname, login);
   if (!url.pathname.startsWith('/api/')) return htmlReply(200, 'This stand-in has only an API');
   if (!url.pathname.endsWith('/')) {
-    return htmlReply(301, '', { Location: `${subPath}${url.pathname}/${url.search}` });
+    return bareReply(301, '', { Location: `${subPath}${url.pathname}/${url.search}` });
   }
   if (typeof login === 'string') return jsonReply(403, { detail: login });
   if (request.body && request.headers['content-type'] !== 'application/json') {
@@ -90,22 +156,9 @@ export function replyTo(request: SeenRequest, state: ServerState): Reply {
   };
   switch (url.pathname) {
     case '/api/status/':
-      return jsonReply(200, {
-        'netbox-version': version,
-        'netbox-full-version': version,
-        plugins: {},
-      });
-    case '/api/authentication-check/': {
-      const { id, username } = login.user;
-      if (login === ANYONE) return jsonReply(403, { detail: NO_CREDENTIALS });
-      const user = {
-        id,
-        url: `${DATA_ORIGIN}/api/users/users/${id}/`,
-        display: username,
-        username,
-      };
-      return jsonReply(200, user);
-    }
+      return statusReply(version);
+    case '/api/authentication-check/':
+      return userReply(call);
     case '/api/users/tokens/':
       return tokensReply(call, state);
     default:
