@@ -2,6 +2,9 @@ import { recordsOf, type Dataset, type Item } from '../dataset';
 import { padded, type Draft, type Table } from './draft';
 import { lineage, words, type Fields } from './models/model';
 
+/** A bay belongs to its chassis, not to the device in it. */
+const UNCOUNTED = ['installed_device'];
+
 /** Raises each record's counts, such as a site's `rack_count`, for all that links to it. */
 function countLinks(net: Draft) {
   const raise = (record: Item, count: string) => {
@@ -9,7 +12,9 @@ function countLinks(net: Draft) {
   };
   for (const { model, singular, records } of Object.values(net.endpoints)) {
     const names = [...new Set(['', '_'].map(gap => `${singular.replaceAll('-', gap)}_count`))];
-    const links = Object.keys(model.blank ?? {}).filter(key => model.blank?.[key] === null);
+    const links = Object.keys(model.blank ?? {}).filter(
+      key => model.blank?.[key] === null && !UNCOUNTED.includes(key),
+    );
     records.forEach(record => {
       (record.tags as Item[] | undefined)?.forEach(tag => raise(tag, 'tagged_items'));
       links.forEach(key => {

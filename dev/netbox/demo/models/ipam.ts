@@ -1,11 +1,13 @@
 import ipaddr from 'ipaddr.js';
+import { at } from '../../dataset';
 import { choice } from './choices';
 import { by, counts, DESCRIBED, flags, grouping, lists, named, nameWith } from './model';
 import { nulls, zeros, type Model } from './model';
 
 /** IPv4 before IPv6, then by address, then the wider mask first. */
 function numerically(text: unknown) {
-  const [address, length] = ipaddr.parseCIDR(text as string);
+  const family = String(text).includes(':') ? ipaddr.IPv6 : ipaddr.IPv4;
+  const [address, length] = family.parseCIDR(String(text));
   return [address.kind(), ...address.toByteArray(), length];
 }
 
@@ -49,7 +51,7 @@ export const IPAM: Record<string, Model> = {
       ...IN_USE,
     },
     display: one => one.prefix,
-    order: one => [one.vrf ?? '', ...numerically(one.prefix)],
+    order: one => [at(one, 'vrf', 'id') ?? 0, ...numerically(one.prefix)],
   },
   'ipam/ip-ranges': {
     brief: 'family start_address end_address description',

@@ -8,7 +8,7 @@ export interface Model {
   brief: string;
   /** Whether its brief counts are there when it is nested in another record. */
   nestsCounts?: boolean;
-  /** Every field that a record has unless it says otherwise. */
+  /** A record's fields unless it says otherwise. Only links that are null here are counted. */
   blank?: Fields;
   /** Default: its name. */
   display?(record: Item): unknown;

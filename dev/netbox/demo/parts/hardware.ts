@@ -104,7 +104,12 @@ export const HARDWARE = {
     role: 'Access switch',
     interfaces: run('Ethernet1/', 1, 16, COPPER),
   },
-  rtr: { ...CLOSET, model: 'NR-120', role: 'Router', interfaces: run('Ethernet', 1, 4, COPPER) },
+  rtr: {
+    ...CLOSET,
+    model: 'NR-120',
+    role: 'Router',
+    interfaces: [...run('Ethernet', 1, 1, TEN_GIG), ...run('Ethernet', 2, 4, COPPER)],
+  },
   con: {
     ...CLOSET,
     model: 'NC-8',

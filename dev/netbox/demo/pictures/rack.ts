@@ -70,24 +70,25 @@ function faceplate({ bays, role, panel, interfaces = [], consoleLines, height }:
   });
 }
 
-function casing(device: Device, details: string) {
-  const { record, hardware } = device;
-  const tall = heightOf(device);
-  const middle = Math.min(tall / 2, 14);
-  return moved(`translate(${LEFT} ${topOf(device)})`, [
-    box(0, 1, WIDTH, tall - 2, trim, 3),
-    box(0, 1, 7, tall - 2, `#${ROLE_COLOURS[hardware.role]}`, 2),
-    box(12, middle - 5.5, 100, 11, paper, 2),
-    mono(62, middle + 3.5, 10, ink, record.name),
+function nameTag(device: Device) {
+  const middle = Math.min(heightOf(device) / 2, 14);
+  return (
+    box(12, middle - 5.5, 100, 11, paper, 2) + mono(62, middle + 3.5, 10, ink, device.record.name)
+  );
+}
+
+const casing = (device: Device, details: string) =>
+  moved(`translate(${LEFT} ${topOf(device)})`, [
+    box(0, 1, WIDTH, heightOf(device) - 2, trim, 3),
+    box(0, 1, 7, heightOf(device) - 2, `#${ROLE_COLOURS[device.hardware.role]}`, 2),
     details,
   ]);
-}
 
 export const rackFront = (rack: Item, devices: Device[]): Picture => ({
   ...SIZE,
   draw: () => [
     ...cabinet(`${rack.name} front`),
-    ...showingAt('front', devices).map(one => casing(one, faceplate(one.hardware))),
+    ...showingAt('front', devices).map(one => casing(one, nameTag(one) + faceplate(one.hardware))),
     repeat(3, lead => {
       const [from, to] = [LEFT + 131 + lead * 26, LEFT + 124 + lead * 13];
       return stroke(`M${from} ${TOP + 14} C${from + 50} 230 ${to + 10} 240 ${to} 180`, yellow, 3);
@@ -106,7 +107,7 @@ function backplate(device: Device) {
       ]),
     ) +
     dot(x, middle, radius / 3, grey);
-  return device.hardware.halfDepth ? faceplate(device.hardware) : repeat(3, n => fan(190 + n * 66));
+  return device.hardware.halfDepth ? faceplate(device.hardware) : repeat(3, n => fan(154 + n * 66));
 }
 
 /** A power lead to the strip on each side, and a data lead up to the switches. */
@@ -120,7 +121,7 @@ function leads(device: Device, index: number) {
   const data = `M${LEFT + 368} ${y - 8} H${riser - 24} q24 0 24 -24 V${TOP + 80} q0 -24 -24 -24 h-30`;
   return [
     index > 3 ? stroke(data, aqua, 2.5) : '',
-    power(LEFT + 130, 156, red),
+    power(LEFT + 36, 156, red),
     device.hardware.inlets === 2 ? power(LEFT + 404, 744, blue) : '',
   ].join('');
 }
