@@ -35,7 +35,7 @@ export const access = {
     },
     failed: {
       title: 'The purchase did not go through',
-      advice: 'Check the payment method in your store account, then try again.',
+      advice: 'Check your connection and your store account’s payment method, then try again.',
     },
     restored: { title: 'Your purchase is restored', advice: 'Rackpocket is ready to use.' },
     nothingToRestore: {
@@ -48,13 +48,13 @@ export const access = {
     },
     lapsed: {
       title: 'Your plan has ended',
-      advice: 'Your servers are still saved. Choose a plan to carry on.',
+      advice: 'Your servers are still saved on this phone. Choose a plan to carry on.',
     },
   },
   unconfirmed: {
     title: 'Reconnect to confirm your purchase',
     advice:
-      'Rackpocket works for 7 days without reaching the store. Connect to the internet, check this phone’s date, and it opens again. Do not buy it again.',
+      'Do not buy again. Rackpocket has to reach the store once in 7 days. Connect to the internet, check this phone’s date, and it opens.',
   },
   plan: 'Plan',
   inTrial: 'Trial',

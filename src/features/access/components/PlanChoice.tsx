@@ -11,7 +11,6 @@ interface PlanChoiceProps {
   onChoose(id: ProductId): void;
 }
 
-/** The three plans. One that the store did not return keeps its place, and says so. */
 export function PlanChoice({ products, chosen, onChoose }: PlanChoiceProps) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -21,13 +20,13 @@ export function PlanChoice({ products, chosen, onChoose }: PlanChoiceProps) {
     <Panel role="radiogroup" aria-label={t('access.choose')}>
       {PRODUCT_IDS.map(id => {
         const product = products.find(candidate => candidate.id === id);
+        if (!product) return <MissingPlan key={id} id={id} />;
         const checked = id === chosen;
         return (
           <Tappable
             key={id}
             role="radio"
             aria-checked={checked}
-            disabled={!product}
             onPress={() => onChoose(id)}
             style={[styles.plan, checked && styles.checked]}
           >
@@ -42,17 +41,36 @@ export function PlanChoice({ products, chosen, onChoose }: PlanChoiceProps) {
                   <ColorChip label={t('access.saving', { percent })} color={theme.accent} />
                 )}
                 <Text variant="heading" style={styles.price}>
-                  {product?.priceText}
+                  {product.priceText}
                 </Text>
               </View>
               <Text variant="caption" tone="muted">
-                {product ? chargeText(product) : t('access.planMissing')}
+                {chargeText(product)}
               </Text>
             </View>
           </Tappable>
         );
       })}
     </Panel>
+  );
+}
+
+/** A plan that the store did not return keeps its place, and says so. */
+function MissingPlan({ id }: { id: ProductId }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View accessible style={styles.plan}>
+      <Icon name="info" />
+      <View style={styles.words}>
+        <Text variant="heading" tone="muted">
+          {t(`access.plans.${id}.name`)}
+        </Text>
+        <Text variant="caption" tone="muted">
+          {t('access.planMissing')}
+        </Text>
+      </View>
+    </View>
   );
 }
 

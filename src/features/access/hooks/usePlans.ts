@@ -5,7 +5,7 @@ import type { Product } from '../../../shared/services/billing';
 import { useAccess } from '../access';
 
 /** The store's plans, asked for again whenever the prices or the trial may have changed. */
-export function usePlans() {
+export function usePlans(onLoad: () => void) {
   const access = useAccess();
   const { billing, connectivity } = useServices();
   const [attempt, again] = useReducer((count: number) => count + 1, 0);
@@ -14,7 +14,9 @@ export function usePlans() {
   useEffect(() => {
     let wanted = true;
     void access.products().then(answer => {
-      if (wanted) setProducts(shown => answer ?? shown ?? []);
+      if (!wanted) return;
+      setProducts(shown => answer ?? shown ?? []);
+      if (answer) onLoad();
     });
     const stops = [
       onForeground(again),
@@ -25,7 +27,7 @@ export function usePlans() {
       wanted = false;
       stops.forEach(stop => stop());
     };
-  }, [access, billing, connectivity, attempt]);
+  }, [access, billing, connectivity, attempt, onLoad]);
 
   return {
     /** Undefined while loading, and empty where the store could not be reached. */

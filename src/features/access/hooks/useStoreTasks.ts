@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import type { ProductId } from '../../../shared/services/billing';
 import { useAccess, type Outcome } from '../access';
 
@@ -19,8 +19,14 @@ export function useStoreTasks() {
     running.current = false;
   }
 
+  const forgetOutage = useCallback(
+    () => setState(last => (last.outcome === 'unreachable' ? {} : last)),
+    [],
+  );
+
   return {
     ...state,
+    forgetOutage,
     purchase: (productId: ProductId) => run('purchase', () => access.purchase(productId)),
     restore: () => run('restore', access.restore),
     check: () => run('check', access.recheck),

@@ -39,15 +39,18 @@ function OutcomeBanner({ outcome }: { outcome: Outcome | 'lapsed' }) {
 /** For someone who has paid. It offers nothing to buy. */
 function Reconnect() {
   const { t } = useTranslation();
-  const { busy, outcome, check } = useStoreTasks();
+  const { busy, outcome, check, restore } = useStoreTasks();
   return (
     <>
-      <Notice
-        icon="cloud_off"
-        {...t('access.unconfirmed', { returnObjects: true })}
-        action={{ label: t('common.retry'), onPress: check, busy: busy !== undefined }}
-      />
+      <Notice icon="cloud_off" {...t('access.unconfirmed', { returnObjects: true })} />
       {outcome && <OutcomeBanner outcome={outcome} />}
+      <Button label={t('common.retry')} busy={busy === 'check'} onPress={check} />
+      <Button
+        variant="plain"
+        label={t('access.restore')}
+        busy={busy === 'restore'}
+        onPress={restore}
+      />
     </>
   );
 }
@@ -56,8 +59,8 @@ function Offer({ lapsed }: { lapsed: boolean }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const access = useAccess();
-  const { products, reload } = usePlans();
-  const { busy, outcome, purchase, restore } = useStoreTasks();
+  const { busy, outcome, purchase, restore, forgetOutage } = useStoreTasks();
+  const { products, reload } = usePlans(forgetOutage);
   const [preferred, setPreferred] = useState<ProductId>('annual');
   const [legalText, setLegalText] = useState<LegalText>();
 
@@ -88,7 +91,11 @@ function Offer({ lapsed }: { lapsed: boolean }) {
         />
       )}
       {products && chosen && (
-        <PlanChoice products={products} chosen={chosen.id} onChoose={setPreferred} />
+        <PlanChoice
+          products={products}
+          chosen={chosen.id}
+          onChoose={id => !busy && setPreferred(id)}
+        />
       )}
       <Button
         label={t('access.purchase')}
@@ -129,7 +136,8 @@ const useStyles = makeStyles(theme => ({
     paddingTop: space.xxl,
     paddingHorizontal: space.lg,
   },
-  gap: { flexGrow: 1, maxHeight: space.xxl },
+  // It gives way to a banner, so that the plans and buttons stay under the thumb.
+  gap: { flexGrow: 1, maxHeight: 320 },
   terms: { textAlign: 'center' },
   links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
 }));
