@@ -1,6 +1,6 @@
 import type { ResolverResult } from 'react-hook-form';
 import { cleanServerUrl, type UrlFault } from '../../netbox/connection/serverUrl';
-import { cleanToken } from '../../netbox/connection/token';
+import { cleanToken, holdsToken } from '../../netbox/connection/token';
 import { visibleText } from '../../netbox/typedText';
 
 const LONGEST_NAME = 40;
@@ -25,7 +25,7 @@ export type FieldFault =
 
 function nameFault(name: string): FieldFault | undefined {
   // A name is shown on screen and stored outside the keychain.
-  if (/nbt_\w+\./.test(name)) return 'name.token';
+  if (holdsToken(name)) return 'name.token';
   const characters = [...name].length;
   return characters < 1 || characters > LONGEST_NAME ? 'name.length' : undefined;
 }
