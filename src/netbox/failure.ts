@@ -1,4 +1,12 @@
-export type TokenFault = 'incomplete' | 'invalid' | 'expired' | 'disabled' | 'address' | 'inactive';
+export type TokenFault =
+  | 'incomplete'
+  | 'invalid'
+  | 'expired'
+  | 'disabled'
+  | 'address'
+  | 'inactive'
+  /** NetBox never judged it: a proxy dropped or refused it, or the server predates v2 tokens. */
+  | 'unseen';
 
 export type Cause =
   | { kind: 'token'; fault: TokenFault }
@@ -15,6 +23,7 @@ export type Cause =
         | 'offline'
         | 'unreachable'
         | 'certificate'
+        | 'plainHttp'
         | 'timeout'
         | 'cutOff'
         | 'notApi'

@@ -7,8 +7,9 @@ export function failureText(why: Cause): { title: string; advice: string } {
   if (why.kind === 'token') {
     return { title: t('failures.token.title'), advice: t(`failures.token.${why.fault}`) };
   }
+  const isWrongHost = why.kind === 'server' && why.status === 400;
   return {
     title: t(`failures.${why.kind}.title`, facts),
-    advice: t(`failures.${why.kind}.advice`, facts),
+    advice: isWrongHost ? t('failures.server.wrongHost') : t(`failures.${why.kind}.advice`, facts),
   };
 }

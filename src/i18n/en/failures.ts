@@ -3,7 +3,7 @@ export const failures = {
   token: {
     title: 'Token rejected',
     incomplete:
-      'A whole v2 token reads nbt_<key>.<secret>. NetBox shows it only once, when it is made.',
+      'A whole v2 token reads nbt_<key>.<secret>. NetBox shows it only once, when it is made. A v1 token does not work.',
     invalid:
       'NetBox does not know this token. Copy all of it, nbt_<key>.<secret>, or make a new one.',
     expired: 'This token has expired. Make a new one in NetBox.',
@@ -11,6 +11,8 @@ export const failures = {
     address:
       'This token is not allowed from this address. Join the right network or VPN, or change its allowed IPs.',
     inactive: 'This token’s user is inactive. Ask your NetBox administrator.',
+    unseen:
+      'NetBox saw no token. A proxy has to pass the Authorization header on, and NetBox has to be 4.6.0 or later.',
   },
   version: {
     title: 'Unsupported NetBox version {{version}}; needs 4.6.0+ in 4.x',
@@ -19,6 +21,10 @@ export const failures = {
   certificate: {
     title: 'Server certificate not trusted',
     advice: 'Install your company’s CA on this phone, and check the certificate’s name and dates.',
+  },
+  plainHttp: {
+    title: 'HTTPS required',
+    advice: 'That port answers in plain HTTP. Use the server’s HTTPS port, which is usually 443.',
   },
   offline: {
     title: 'You are offline',
@@ -53,6 +59,7 @@ export const failures = {
   server: {
     title: 'The server answered with error {{status}}',
     advice: 'NetBox, or a proxy in front of it, could not serve this. Try again in a moment.',
+    wrongHost: 'NetBox may not answer to this address. Use a host name from its ALLOWED_HOSTS.',
   },
   refused: {
     title: 'NetBox refused the request',

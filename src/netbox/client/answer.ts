@@ -1,5 +1,6 @@
 import { URL } from 'react-native-url-polyfill';
 import type { HttpAnswer } from '../../shared/services/transport';
+import { holdsToken } from '../connection/token';
 import { Failure, type Cause, type TokenFault } from '../failure';
 import { Source } from '../records/source';
 
@@ -9,7 +10,8 @@ const TOKEN_FAULTS: [RegExp, TokenFault][] = [
   [/^Token disabled/, 'disabled'],
   [/^(Source|Client) IP /, 'address'],
   [/^User inactive/, 'inactive'],
-  [/^Invalid (v\d token|authorization header)|^Authentication credentials/, 'invalid'],
+  [/^Invalid (v\d token|authorization header)/, 'invalid'],
+  [/^Authentication credentials/, 'unseen'],
 ];
 
 const place = (url: URL) => url.origin + url.pathname;
@@ -20,7 +22,8 @@ function redirectTarget(askedUrl: string, answeredUrl: string): string | undefin
   const answered = new URL(answeredUrl, askedUrl);
   const same =
     place(asked) === place(answered) && `${asked.searchParams}` === `${answered.searchParams}`;
-  return same ? undefined : place(answered);
+  if (same) return undefined;
+  return holdsToken(answered.pathname) ? answered.origin : place(answered);
 }
 
 function jsonOf(body: string): unknown {
@@ -35,7 +38,7 @@ function causeOfStatus(status: number, json: Source): Cause {
   const detail = json.text('detail');
   const fault = TOKEN_FAULTS.find(([words]) => words.test(detail ?? ''))?.[1];
   if (status === 401 || (status === 403 && fault)) {
-    return { kind: 'token', fault: fault ?? 'invalid' };
+    return { kind: 'token', fault: fault ?? 'unseen' };
   }
   // Only NetBox's own 403 and 404 say anything about a record. A proxy's have no `detail`.
   if (status === 403 && detail) return { kind: 'forbidden' };

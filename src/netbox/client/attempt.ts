@@ -4,10 +4,15 @@ import { createRequestQueue, type Priority } from './requestQueue';
 
 const TIMEOUT_MS = 15_000;
 
-const CERTIFICATE_WORDS =
-  /certificate|CertPath|trust anchor|chain validation|not verified|SSL|TLS/i;
-/** Android names its TLS layer also when a poor signal merely drops the connection. */
-const DROPPED_WORDS = /connection (reset|abort|closed)|broken pipe|timed out|disconnected/i;
+/** The platforms' words for a request without an answer. The first match counts. */
+const SILENCES = [
+  // These quote the host, whose name may hold any of the words below.
+  [/unable to resolve|failed to connect|ENOTFOUND/i, 'unreachable'],
+  // Android names its TLS layer also when a poor signal merely drops the connection.
+  [/connection (reset|abort|closed)|broken pipe|timed out|disconnected/i, 'unreachable'],
+  [/wrong.version.number|TLS packet header/i, 'plainHttp'],
+  [/certificate|CertPath|trust anchor|chain validation|not verified|SSL|TLS/i, 'certificate'],
+] as const;
 
 export interface AttemptOptions {
   signal?: AbortSignal;
@@ -25,15 +30,15 @@ interface Attempt {
 }
 
 function causeOfSilence(error: unknown): Cause {
-  const words = error instanceof Error ? error.message : '';
-  const untrusted = CERTIFICATE_WORDS.test(words) && !DROPPED_WORDS.test(words);
-  return { kind: untrusted ? 'certificate' : 'unreachable' };
+  return { kind: SILENCES.find(([words]) => words.test(String(error)))?.[1] ?? 'unreachable' };
 }
 
 /** What API calls and downloads share: the queue, the timer, cancelling, and failing one way. */
 export function createAttempts({ clock, connectivity }: Pick<Services, 'clock' | 'connectivity'>) {
   const enqueue = createRequestQueue();
   const cancels = new Set<() => void>();
+  /** Restarts the timer of each attempt that waits in the queue. */
+  const renewals = new Set<() => void>();
   let closed = false;
 
   async function run<T>(options: AttemptOptions, work: (attempt: Attempt) => Promise<T>) {
@@ -51,14 +56,28 @@ export function createAttempts({ clock, connectivity }: Pick<Services, 'clock' |
     cancels.add(cancel);
     options.signal?.addEventListener('abort', cancel);
 
+    function startTimer() {
+      stopTimer?.();
+      stopTimer = clock.after(TIMEOUT_MS, () => end({ kind: 'timeout' }));
+    }
+    const renew = () => stopTimer && startTimer();
+
+    // Time in the queue counts only while the server is silent, not while it answers the others.
+    function inTurn<R>(task: () => Promise<R>) {
+      renewals.add(renew);
+      return enqueue(options.priority ?? 'now', controller.signal, async () => {
+        renewals.delete(renew);
+        const answer = await task();
+        renewals.forEach(renewOther => renewOther());
+        return answer;
+      });
+    }
+
     try {
       const result = await work({
         signal: controller.signal,
-        inTurn: task => enqueue(options.priority ?? 'now', controller.signal, task),
-        startTimer() {
-          stopTimer?.();
-          stopTimer = clock.after(TIMEOUT_MS, () => end({ kind: 'timeout' }));
-        },
+        inTurn,
+        startTimer,
         limitSize(bytes, megabytes) {
           if (bytes > megabytes * 1e6) end({ kind: 'tooLarge', megabytes });
         },
@@ -68,6 +87,7 @@ export function createAttempts({ clock, connectivity }: Pick<Services, 'clock' |
       endedBy ??= causeOfSilence(error);
     } finally {
       stopTimer?.();
+      renewals.delete(renew);
       cancels.delete(cancel);
       options.signal?.removeEventListener('abort', cancel);
     }

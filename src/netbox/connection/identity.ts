@@ -46,14 +46,15 @@ interface IdentifyOptions extends AttemptOptions {
 export async function identify(client: Client, options: IdentifyOptions): Promise<Identity> {
   const { onPassed } = options;
 
-  // These two calls need no permission, so a refusal in any language is about the token.
+  // These two calls name no record and need no permission: a 403 in any language is the token's.
   const ask = async (path: string) => {
     try {
       return new Source(await client.get(path, {}, options));
     } catch (error) {
+      if (failedWith(error, 'gone', 'refused')) throw new Failure({ kind: 'notApi' });
       if (failedWith(error, 'token', 'forbidden')) onPassed?.('server');
       throw failedWith(error, 'forbidden')
-        ? new Failure({ kind: 'token', fault: 'invalid' })
+        ? new Failure({ kind: 'token', fault: 'unseen' })
         : error;
     }
   };
@@ -67,7 +68,7 @@ export async function identify(client: Client, options: IdentifyOptions): Promis
   const user = await ask('authentication-check');
   const userId = user.number('id');
   const username = user.text('username');
-  if (userId === undefined || !username) throw new Failure({ kind: 'token', fault: 'invalid' });
+  if (userId === undefined || !username) throw new Failure({ kind: 'token', fault: 'unseen' });
   onPassed?.('user', username);
 
   return { serverVersion, username, userId, tokenTerms: await termsOf(client, userId, options) };
