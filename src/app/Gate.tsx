@@ -4,8 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { PaywallScreen } from '../features/access';
 import { GalleryScreen } from '../features/gallery';
-import { ServerFormScreen, ServersScreen, SetupScreen } from '../features/servers';
-import { Logo, Notice } from '../shared/ui';
+import {
+  ServerFormScreen,
+  ServersScreen,
+  SetupScreen,
+  UnreadableProfiles,
+} from '../features/servers';
+import { Logo } from '../shared/ui';
 import { WorkspaceContext, type Routes } from '../workspace';
 import { Home } from './Home';
 import type { Runtime } from './runtime';
@@ -22,6 +27,7 @@ export function Gate({ runtime, linking }: GateProps) {
   const { t } = useTranslation();
   const verdict = useStore(runtime.access.store, state => state.verdict);
   const profiles = useStore(runtime.profiles.store, state => state.status);
+  const activeId = useStore(runtime.profiles.store, state => state.active?.id);
   const themeKnown = useStore(runtime.appearance.store, state => state.loaded);
   const workspace = useStore(runtime.current, state => state.workspace);
   const theme = useNavigationTheme();
@@ -35,15 +41,7 @@ export function Gate({ runtime, linking }: GateProps) {
     );
   }
   const open = verdict === 'open';
-  if (open && profiles === 'unreadable') {
-    return (
-      <Notice
-        icon="error"
-        {...t('common.storageUnreadable', { returnObjects: true })}
-        action={{ label: t('common.retry'), onPress: runtime.profiles.load }}
-      />
-    );
-  }
+  if (open && profiles === 'unreadable') return <UnreadableProfiles />;
 
   return (
     <WorkspaceContext value={workspace}>
@@ -55,8 +53,8 @@ export function Gate({ runtime, linking }: GateProps) {
       >
         <Stack.Navigator {...stackProps}>
           {open ? (
-            // A new key drops every screen of the old workspace, with its history.
-            <Stack.Group navigationKey={workspace?.scope ?? 'setup'}>
+            // A new key drops every screen of the old server, with its history.
+            <Stack.Group navigationKey={workspace?.scope ?? activeId ?? 'setup'}>
               {workspace ? (
                 <>
                   <Stack.Screen name="Home" component={Home} />

@@ -1,5 +1,6 @@
 export { ServerBanner } from './components/ServerBanner';
 export { ServerSwitcher } from './components/ServerSwitcher';
+export { UnreadableProfiles } from './components/UnreadableProfiles';
 export { useServerCheck } from './hooks/useServerCheck';
 export {
   createProfiles,

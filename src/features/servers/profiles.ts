@@ -39,6 +39,15 @@ export interface TestedServer {
   identity: Identity;
 }
 
+/** Leaves exactly one active: the one named, or else the one that was, or else the first. */
+function activating(profiles: ServerProfile[], id?: string) {
+  const active =
+    profiles.find(profile => profile.id === id) ??
+    profiles.find(profile => profile.isActive) ??
+    profiles[0];
+  return profiles.map(profile => ({ ...profile, isActive: profile === active }));
+}
+
 export type Profiles = ReturnType<typeof createProfiles>;
 
 /**
@@ -85,13 +94,7 @@ export function createProfiles({ storage, secrets, clock }: Services) {
       }
     });
 
-  const connected = (identity: Identity) => ({
-    ...identity,
-    lastConnectedAt: new Date(clock.now()).toISOString(),
-  });
-
-  const activating = (profiles: ServerProfile[], id: string | undefined) =>
-    profiles.map(profile => ({ ...profile, isActive: profile.id === id }));
+  const now = () => new Date(clock.now()).toISOString();
 
   return {
     store,
@@ -115,7 +118,7 @@ export function createProfiles({ storage, secrets, clock }: Services) {
         const tokenRef = unchanged ? old.tokenRef : uuid();
         if (!unchanged) await secrets.set(tokenRef, token);
 
-        const fields = { name, baseUrl, tokenRef, ...connected(identity) };
+        const fields = { name, baseUrl, tokenRef, ...identity, lastConnectedAt: now() };
         if (old)
           return profiles.map(profile => (profile === old ? { ...old, ...fields } : profile));
         const added = { id: uuid(), ...fields, isActive: true };
@@ -123,22 +126,19 @@ export function createProfiles({ storage, secrets, clock }: Services) {
       }),
 
     /** Notes what the server has just said about the token stored under `tokenRef`. */
-    noteConnection: (tokenRef: string, identity: Identity) =>
+    noteConnection: (tokenRef: string, identity: Partial<Identity>) =>
       change(profiles =>
         profiles.map(profile => {
           if (profile.tokenRef !== tokenRef) return profile;
           const tokenTerms = identity.tokenTerms ?? profile.tokenTerms;
-          return { ...profile, ...connected(identity), tokenTerms };
+          return { ...profile, ...identity, tokenTerms, lastConnectedAt: now() };
         }),
       ),
 
     switchTo: (id: string) => change(profiles => activating(profiles, id)),
 
     remove: (id: string) =>
-      change(profiles => {
-        const others = profiles.filter(profile => profile.id !== id);
-        return activating(others, (others.find(profile => profile.isActive) ?? others[0])?.id);
-      }),
+      change(profiles => activating(profiles.filter(profile => profile.id !== id))),
 
     removeAll: () => change(() => []),
   };

@@ -103,4 +103,8 @@ export const servers = {
   deleteTitle: 'Delete {{name}}?',
   deleteMessage:
     'Its token and everything cached from it are removed from this phone. The server is not changed.',
+  startOver: 'Start over',
+  startOverTitle: 'Delete the saved servers?',
+  startOverMessage:
+    'Their tokens and everything cached are removed from this phone. Your purchase is kept.',
 } as const;

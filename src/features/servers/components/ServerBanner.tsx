@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { failedWith } from '../../../netbox/failure';
 import { useServices } from '../../../shared/services';
 import { ScreenBanner } from '../../../shared/ui';
 import { FailureBanner, useStack, type Trouble } from '../../../workspace';
-import { useServerCheck } from '../hooks/useServerCheck';
+import { useServerTrouble } from '../hooks/useServerCheck';
 import { useActiveProfile } from '../profiles';
 import { tokenExpiry } from '../tokenExpiry';
 
@@ -13,9 +12,7 @@ export function ServerBanner({ trouble }: { trouble?: Trouble }) {
   const { clock } = useServices();
   const stack = useStack();
   const profile = useActiveProfile();
-  const check = useServerCheck();
-
-  const worst = failedWith(check.failure, 'token', 'version') ? check : trouble;
+  const worst = useServerTrouble() ?? trouble;
   if (worst) return <FailureBanner reading={worst} />;
 
   const expiry = profile && tokenExpiry(profile, clock.now());

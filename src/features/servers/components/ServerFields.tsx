@@ -1,6 +1,7 @@
 import { useState, type ComponentProps } from 'react';
-import { useController, type UseFormReturn } from 'react-hook-form';
+import { useController, useFormState, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { cleanToken } from '../../../netbox/connection/token';
 import { failureText } from '../../../netbox/failureText';
 import { bestEffort } from '../../../shared/promises';
 import { useServices } from '../../../shared/services';
@@ -12,14 +13,16 @@ type Form = UseFormReturn<TypedFields, unknown, CleanFields>;
 interface FormFieldProps extends ComponentProps<typeof TextField> {
   form: Form;
   name: keyof TypedFields;
+  /** Another field, whose fault depends on this one. */
+  affects?: keyof TypedFields;
 }
 
-function FormField({ form, name, note, ...input }: FormFieldProps) {
+function FormField({ form, name, affects, note, ...input }: FormFieldProps) {
   const { t } = useTranslation();
   const {
     field: { ref, value, onChange },
     fieldState,
-  } = useController({ control: form.control, name });
+  } = useController({ control: form.control, name, rules: { deps: affects } });
   const fault = fieldState.error?.type as FieldFault | undefined;
   const words =
     fault === 'token.incomplete'
@@ -48,12 +51,14 @@ export function ServerFields({ form, hasSavedToken, onSubmit }: ServerFieldsProp
   const { clipboard } = useServices();
   const toast = useToast();
   const [masked, setMasked] = useState(true);
+  const { errors } = useFormState({ control: form.control });
+  const keepsToken = hasSavedToken && !errors.token;
   const toNext = { returnKeyType: 'next', submitBehavior: 'submit' } as const;
 
   async function paste() {
     const text = await bestEffort(clipboard.read());
-    if (text) form.setValue('token', text, { shouldDirty: true, shouldValidate: true });
-    else toast(t('servers.nothingToPaste'));
+    if (!text) return toast(t('servers.nothingToPaste'));
+    form.setValue('token', cleanToken(text) ?? text, { shouldDirty: true, shouldValidate: true });
   }
 
   return (
@@ -71,6 +76,7 @@ export function ServerFields({ form, hasSavedToken, onSubmit }: ServerFieldsProp
         {...toNext}
         form={form}
         name="url"
+        affects="token"
         label={t('servers.url')}
         placeholder={t('servers.urlExample')}
         inputMode="url"
@@ -81,8 +87,8 @@ export function ServerFields({ form, hasSavedToken, onSubmit }: ServerFieldsProp
         form={form}
         name="token"
         label={t('servers.token')}
-        placeholder={t(hasSavedToken ? 'servers.tokenSaved' : 'servers.tokenExample')}
-        note={t(hasSavedToken ? 'servers.tokenKept' : 'servers.tokenNote')}
+        placeholder={t(keepsToken ? 'servers.tokenSaved' : 'servers.tokenExample')}
+        note={t(keepsToken ? 'servers.tokenKept' : 'servers.tokenNote')}
         secureTextEntry={masked}
         importantForAutofill="no"
         returnKeyType="go"

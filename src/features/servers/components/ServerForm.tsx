@@ -50,6 +50,11 @@ export function ServerForm({ profile, hasSavedToken, children, ...screen }: Serv
   useEffect(() => {
     if (saved && stack.isFocused() && stack.canGoBack()) stack.goBack();
   }, [saved, stack]);
+  // What is tested has to be what the fields say, and a wrong address can take 15 seconds to fail.
+  useEffect(
+    () => form.subscribe({ formState: { values: true }, callback: test.stop }),
+    [form, test.stop],
+  );
 
   async function testAndSave({ name, baseUrl, token: typed }: CleanFields) {
     const token = typed ?? (profile && (await bestEffort(profiles.tokenOf(profile))));
@@ -87,7 +92,11 @@ export function ServerForm({ profile, hasSavedToken, children, ...screen }: Serv
           <TokenHelp />
           {test.progress && <TestSteps {...test.progress} />}
           {storageFault && (
-            <Banner tone="danger" {...t(`common.${storageFault}`, { returnObjects: true })} />
+            <Banner
+              tone="danger"
+              {...t(`common.${storageFault}`, { returnObjects: true })}
+              action={{ label: t('common.retry'), onPress: submit }}
+            />
           )}
         </Page>
         <View style={[styles.footer, { paddingBottom }]}>

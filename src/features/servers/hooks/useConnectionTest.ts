@@ -1,7 +1,7 @@
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { createClient, type Client, type Credentials } from '../../../netbox/client';
 import { identify, type ConnectionStep } from '../../../netbox/connection/identity';
-import { asFailure, type Failure } from '../../../netbox/failure';
+import { asFailure, failedWith, type Failure } from '../../../netbox/failure';
 import { useServices } from '../../../shared/services';
 
 export interface TestProgress {
@@ -16,7 +16,8 @@ export function useConnectionTest() {
   const client = useRef<Client>(undefined);
   const [progress, setProgress] = useState<TestProgress>();
 
-  useEffect(() => () => client.current?.close(), []);
+  const stop = useCallback(() => client.current?.close(), []);
+  useEffect(() => stop, [stop]);
 
   /** Gives the server's and the user's identity, or nothing where a step failed. */
   async function run(credentials: Credentials) {
@@ -31,10 +32,11 @@ export function useConnectionTest() {
         },
       });
     } catch (error) {
-      setProgress({ passed, failure: asFailure(error) });
+      const failure = asFailure(error);
+      setProgress(failedWith(failure, 'cancelled') ? undefined : { passed, failure });
       return undefined;
     }
   }
 
-  return { progress, run, reset: () => setProgress(undefined) };
+  return { progress, run, stop, reset: () => setProgress(undefined) };
 }

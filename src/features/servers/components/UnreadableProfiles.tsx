@@ -1,0 +1,37 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { space } from '../../../shared/theme';
+import { Button, ConfirmSheet, Notice, useToast } from '../../../shared/ui';
+import { useProfiles } from '../profiles';
+
+/** Retry cannot mend a damaged list, so the user may also choose to replace it. */
+export function UnreadableProfiles() {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const { load, removeAll } = useProfiles();
+  const [asking, setAsking] = useState(false);
+  const paddingBottom = useSafeAreaInsets().bottom + space.lg;
+  return (
+    <View style={[styles.screen, { paddingBottom }]}>
+      <Notice
+        icon="error"
+        {...t('common.storageUnreadable', { returnObjects: true })}
+        action={{ label: t('common.retry'), onPress: load }}
+      />
+      <Button variant="plain" label={t('servers.startOver')} onPress={() => setAsking(true)} />
+      {asking && (
+        <ConfirmSheet
+          title={t('servers.startOverTitle')}
+          message={t('servers.startOverMessage')}
+          confirmLabel={t('common.delete')}
+          onConfirm={() => removeAll().catch(() => toast(t('common.storageUnwritable.title')))}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ screen: { flex: 1, alignItems: 'center' } });
