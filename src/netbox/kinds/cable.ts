@@ -1,4 +1,5 @@
 import { t } from '../../i18n';
+import { stepsFrom } from '../pictures/pathSteps';
 import type { Source } from '../records/source';
 import { cableTypeName } from '../records/units';
 import { linksValue, remark, textValue } from '../records/values';
@@ -51,10 +52,16 @@ export const cable: Kind = {
     },
   ],
   relations: [journal],
-  picture: ({ id }, source) => ({
-    of: 'cable',
-    cableId: id,
-    aEnd: portsAt(source, 'a_terminations'),
-    bEnd: portsAt(source, 'b_terminations'),
-  }),
+  picture({ type, id }, source) {
+    // A loose end is drawn at the bottom, whichever end it is.
+    const [near = [], far = []] = ENDS.map(end =>
+      source.list(end).map(termination => termination.nested('object')),
+    ).filter(ports => ports.length > 0);
+    return {
+      of: 'path',
+      subject: { type, id },
+      ends: ENDS.map(end => portsAt(source, end)),
+      hop: stepsFrom([near, [source], far]),
+    };
+  },
 };

@@ -1,4 +1,5 @@
 import { t } from '../../i18n';
+import { stepsFrom } from '../pictures/pathSteps';
 import { fullName, isSameRecord, type RecordLink } from '../records/model';
 import type { Source } from '../records/source';
 import { linksValue, textValue } from '../records/values';
@@ -49,4 +50,9 @@ export const connectionGroup: GroupSpec = {
 };
 
 export const portPicture: Kind['picture'] = ({ type, id }, source) =>
-  source.link('cable') && { of: 'port', port: { type, id } };
+  source.link('cable') && {
+    of: 'path',
+    subject: { type, id },
+    ends: [[{ type, id }]],
+    hop: stepsFrom([[source], [source.nested('cable')], source.list('link_peers')]),
+  };

@@ -13,6 +13,7 @@ function factsOf(source: Source): Extract<Picture, { of: 'prefix' }> | undefined
     isContainer: source.choice('status')?.value === 'container',
     isPool: source.flag('is_pool') ?? false,
     markedUtilized: source.flag('mark_utilized') ?? false,
+    childCount: source.number('children') ?? 0,
   };
 }
 

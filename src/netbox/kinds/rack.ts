@@ -46,5 +46,5 @@ export const rack: Kind = {
     journal,
   ],
   hasImages: true,
-  picture: ({ id }) => ({ of: 'rack', rackId: id }),
+  picture: ({ id }, source) => ({ of: 'rack', rackId: id, units: source.number('u_height') ?? 0 }),
 };

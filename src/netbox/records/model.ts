@@ -1,4 +1,5 @@
 import type { Hue } from '../../shared/theme/tokens';
+import type { Step } from '../pictures/pathSteps';
 import type { Params } from '../resource';
 
 export interface RecordRef {
@@ -69,9 +70,16 @@ export interface Placement {
 
 /** What a picture needs to know from its record. */
 export type Picture =
-  | { of: 'rack'; rackId: number }
-  | { of: 'port'; port: RecordRef }
-  | { of: 'cable'; cableId: number; aEnd: RecordLink[]; bEnd: RecordLink[] }
+  | { of: 'rack'; rackId: number; units: number }
+  | {
+      of: 'path';
+      /** The cable or the port. */
+      subject: RecordRef;
+      /** The groups of ports from which its paths can be asked for. Any one group will do. */
+      ends: RecordRef[][];
+      /** What the record itself knows of the way: one cable and the ports on it. */
+      hop: Step[];
+    }
   | {
       of: 'prefix';
       prefix: string;
@@ -79,6 +87,8 @@ export type Picture =
       isContainer: boolean;
       isPool: boolean;
       markedUtilized: boolean;
+      /** The prefixes inside it in its own VRF, whether or not the token may read them. */
+      childCount: number;
     };
 
 export interface RecordDetail extends RecordSummary, Placement {
