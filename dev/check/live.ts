@@ -16,7 +16,7 @@ const LINKS_TO_A_TYPE = 3;
 const spread = <T>(items: T[], most: number) =>
   items.filter((_, index) => index % Math.ceil(items.length / most) === 0);
 
-/** Some hundreds of requests, however large the server is. */
+/** About a thousand requests, however large the server is. */
 const SAMPLE: Reach = {
   types: MAIN_KINDS.map(kind => kind.type),
   mostPages: PAGES,

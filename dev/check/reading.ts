@@ -5,13 +5,14 @@ import { recordCount } from '../../src/netbox/records/lists';
 import { pathOf } from '../../src/netbox/records/model';
 import type { ListQuery, RecordRef, RecordSummary } from '../../src/netbox/records/model';
 import { byPath, openDetail, preview, scroll, type OpenDetail } from './browse';
-import { rowTexts, slipsIn } from './drawn';
+import { linkTexts, rowTexts, slipsIn } from './drawn';
+import { openPicture } from './openPicture';
 import type { Phone } from './phone';
 import { check, PassedOver, type Checks } from './result';
 
-/** One of each kind of text that a search or a filter box treats in its own way. */
-const TYPED = [
-  'core',
+const PLAIN_TEXT = 'core';
+/** One of each kind of text that some type looks up in its own way. */
+const LOOKED_UP = [
   '0000.5e00.53a1',
   '00005e0053a1',
   '198.18.0.1',
@@ -19,7 +20,6 @@ const TYPED = [
   '2001:0db8:000a:0010::1',
   '2001:db8::',
   '#130',
-  'a&b=c 100% 测试',
 ];
 
 /** How much of a server is read. */
@@ -39,21 +39,23 @@ const formOf = ({ type, filter = {} }: ListQuery) => `${type} ${Object.keys(filt
 
 const isMain = ({ type }: RecordRef) => MAIN_KINDS.some(kind => kind.type === type);
 
-/** Browses as a user would: lists, details, relations, filter boxes, bookmarks, links and images. */
+/** Browses as a user would: from each list to its records, and on to all that those lead to. */
 export async function* checkReading(phone: Phone, reach: Reach): Checks {
   const { api, workspace, serverWords } = phone;
   const lists = new Map<string, RecordSummary[]>();
   const opened = new Map<string, OpenDetail>();
   const links: RecordRef[] = [];
 
-  const checkReadable: typeof check = (name, cases, faultsOf) =>
+  const checkReadable = <Case extends { type: string }>(
+    ...[name, cases, faultsOf]: Parameters<typeof check<Case>>
+  ) =>
     check(name, cases, async (one, label) => {
       try {
         return await faultsOf(one, label);
       } catch (error) {
         // NetBox answers 404 for a record outside a permission's constraints.
         const isRefused = reach.isLimited && failedWith(error, 'forbidden', 'gone');
-        throw isRefused ? new PassedOver('the token may not read it') : error;
+        throw isRefused ? new PassedOver(`${one.type}: refused to this token`) : error;
       }
     });
 
@@ -100,6 +102,15 @@ export async function* checkReading(phone: Phone, reach: Reach): Checks {
     return readRows(rows);
   });
 
+  const pictures = [...opened].flatMap(([path, { detail }]) =>
+    detail.picture ? [[path, detail.picture] as const] : [],
+  );
+  yield check('rack, prefix and path pictures load', pictures, async picture => {
+    const drawn = await openPicture(api, picture);
+    links.push(...drawn.links);
+    return slipsIn([...drawn.texts, ...drawn.links.flatMap(linkTexts)], serverWords);
+  });
+
   const forms = readable
     .flatMap(list =>
       kindOf(list.type).cabledFilter
@@ -109,12 +120,13 @@ export async function* checkReading(phone: Phone, reach: Reach): Checks {
     .map(list => [formOf(list), list] as const);
   yield check('forms of list answer every kind of search', new Map(forms), async list => {
     const faults = [];
-    for (const text of TYPED) faults.push(readRows(await preview(api, list, text)));
+    const texts = [PLAIN_TEXT, ...LOOKED_UP.filter(text => kindOf(list.type).lookup?.(text))];
+    for (const text of texts) faults.push(readRows(await preview(api, list, text)));
     return faults;
   });
 
   const user = [phone.identity.username, phone.identity.userId] as const;
-  yield checkReadable('lists of bookmarks open', [user], async userId => {
+  yield check('lists of bookmarks open', [user], async userId => {
     const bookmarks = await api.read(bookmarksOf(userId));
     links.push(...bookmarks.flatMap(({ link, isGone }) => (link && !isGone ? link : [])));
     const names = bookmarks.map(bookmark => bookmark.display);

@@ -5,6 +5,7 @@ import { checkBookmarks } from './bookmarks';
 import { checkComputed } from './computed';
 import { checkCoverage } from './coverage';
 import { connectPhone } from './phone';
+import { checkPictures } from './pictures';
 import { checkReading, type Reach } from './reading';
 import { checkExchanges, checkQueries } from './replay';
 import { checkRequests } from './requests';
@@ -29,6 +30,7 @@ export async function* checkRecording(folder: string): Checks {
   yield* checkReading(phone, allOf(real.data));
   yield* checkComputed(phone.api, real.data, folder);
   yield checkCoverage(phone.api, real.data);
+  yield* await checkPictures(phone.api, folder);
   yield checkBookmarks(phone);
   phone.close();
   yield* checkSecrets(real, phone);

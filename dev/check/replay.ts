@@ -38,7 +38,7 @@ export function checkQueries(netbox: Served, folder: string) {
 
 function headersOf({ token: name, headers = {}, body }: Exchange['request']) {
   const token = name && at(LOGINS, name, 'token');
-  if (name && !token) throw new PassedOver(`the stand-in has no login called ${name}`);
+  if (name && !token) throw new PassedOver(`token ${name}: the stand-in has no such login`);
   const authorization = token
     ? `Bearer ${token}`
     : headers.Authorization?.replace('<token>', LOGINS.field.token);

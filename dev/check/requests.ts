@@ -61,7 +61,7 @@ export async function* checkRequests(paths: string[], data: Dataset, folder: str
     const [record] = recordsOf(data, endpoint);
     const known = record ? Object.keys(record) : endpoints[endpoint]?.brief_fields;
     if (known?.includes(name) ?? exchanged.fields.has(label)) return undefined;
-    if (known && !record) throw new PassedOver('no such record is recorded');
+    if (known && !record) throw new PassedOver(`${label}: no such record is recorded`);
     return 'NetBox has no such field';
   });
 

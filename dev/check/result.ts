@@ -21,7 +21,7 @@ export interface CheckResult {
 /** Results as they come, with a heading before each group. */
 export type Checks = AsyncGenerator<CheckResult | string>;
 
-/** Thrown for a case that cannot be judged. */
+/** Thrown for a case that cannot be judged. Cases with the same message share a line. */
 export class PassedOver extends Error {}
 
 type Faults = string | undefined | false | Faults[];
@@ -45,7 +45,7 @@ export async function check<Case>(
       if (faults.length > 0) result.misses.push(`${label}: ${[...new Set(faults)].join('; ')}`);
     } catch (error) {
       if (error instanceof PassedOver) {
-        result.passedOver.push(`${label}: ${error.message}`);
+        if (!result.passedOver.includes(error.message)) result.passedOver.push(error.message);
         return;
       }
       result.misses.push(`${label}: ${errorText(error)}`);

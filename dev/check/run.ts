@@ -23,6 +23,7 @@ async function load<Module>(name: string) {
     configFile: false,
     logLevel: 'error',
     resolve: { alias },
+    // The stand-in's own libraries are left to Node.
     ssr: { noExternal: true, external: ['selfsigned', '@resvg/resvg-js'] },
     build: { ssr: `dev/check/${name}.ts`, outDir: BUILD, emptyOutDir: false },
   });

@@ -74,10 +74,15 @@ function faultsAt(place: string, json: unknown, { sorts, mayBeBlank, known, requ
 /** Holds the demo network's records against the real ones: their keys, and each value's sort. */
 export async function* checkShapes(demo: Dataset, real: Dataset): Checks {
   const endpoints = Object.entries(demo.endpoints);
-  yield check('endpoints have the real object type and brief fields', endpoints, (own, path) => [
-    difference(own.objectType, real.endpoints[path]?.objectType, 'object type'),
-    difference(own.briefFields.toSorted(), real.endpoints[path]?.briefFields.toSorted(), 'brief'),
-  ]);
+  yield check('endpoints have the real object type and brief fields', endpoints, (own, path) => {
+    const { objectType, briefFields = [] } = real.endpoints[path] ?? {};
+    return [
+      difference(own.objectType, objectType, 'object type'),
+      // NetBox declares none for a type that is never nested.
+      briefFields.length > 0 &&
+        difference(own.briefFields.toSorted(), briefFields.toSorted(), 'brief fields'),
+    ];
+  });
 
   const shapes = shapesIn(real);
   const records = recordsByPath(demo, ...Object.keys(demo.endpoints));
