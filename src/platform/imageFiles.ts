@@ -1,17 +1,8 @@
-import { Networking } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
-import { bestEffort, withDeadline } from '../shared/promises';
+import { bestEffort } from '../shared/promises';
 import type { DownloadResult, ImageDownload, ImageFiles } from '../shared/services/imageFiles';
-import { clock } from './clock';
-
-declare module 'react-native' {
-  /** React Native exports this, and its default types leave it out. */
-  export const Networking: { clearCookies(done: (hadAny: boolean) => void): void };
-}
 
 const PROGRESS_INTERVAL_MS = 200;
-/** Android keeps cookies in its WebView, and never answers on a phone that has none. */
-const COOKIE_DEADLINE_MS = 1000;
 
 const { fs } = BlobUtil;
 const root = () => `${fs.dirs.CacheDir}/images`;
@@ -31,11 +22,7 @@ async function remove(path: string) {
   }
 }
 
-function clearCookies() {
-  const cleared = new Promise(resolve => Networking.clearCookies(resolve));
-  return bestEffort(withDeadline(clock, COOKIE_DEADLINE_MS, cleared));
-}
-
+/** The library has no switch for cookies, so the native projects turn them off at launch. */
 async function transfer(path: string, { url, headers, signal, onProgress }: ImageDownload) {
   if (signal.aborted) throw new Error('Cancelled');
   const task = BlobUtil.config({ path, followRedirect: false }).fetch('GET', url, headers);
@@ -60,9 +47,7 @@ async function transfer(path: string, { url, headers, signal, onProgress }: Imag
 }
 
 async function download(path: string, job: ImageDownload): Promise<DownloadResult> {
-  // The library always sends and stores cookies, so its jar is emptied before and after.
-  await clearCookies();
-  const { status, headers } = await transfer(path, job).finally(clearCookies);
+  const { status, headers } = await transfer(path, job);
   const header = (wanted: string) =>
     Object.entries<string>(headers ?? {}).find(([name]) => name.toLowerCase() === wanted)?.[1];
   return {

@@ -25,6 +25,8 @@ export function Carousel({ images, paging, pixels, ...slide }: CarouselProps) {
   const { pager, rowStyle } = usePager(slide.frame, paging);
   const gesture = useViewerGestures(zoom, pager);
   const description = images[index]?.description;
+  // In a low frame the description would cover the notice that stands in for a missing image.
+  const isInTheWay = zoomed || (!pixels && slide.frame.height < slide.frame.width);
 
   return (
     <GestureDetector gesture={gesture}>
@@ -47,7 +49,7 @@ export function Carousel({ images, paging, pixels, ...slide }: CarouselProps) {
           )}
         </Animated.View>
         {/* It lies over the frame, so that images with and without one are fitted alike. */}
-        {description && !zoomed ? (
+        {description && !isInTheWay ? (
           <View style={styles.description}>
             <Text style={styles.words}>{description}</Text>
           </View>
@@ -59,6 +61,12 @@ export function Carousel({ images, paging, pixels, ...slide }: CarouselProps) {
 
 const useStyles = makeStyles(theme => ({
   fill: { flex: 1, overflow: 'hidden' },
-  description: { position: 'absolute', bottom: 0, width: '100%', backgroundColor: theme.scrim },
+  description: {
+    position: 'absolute',
+    bottom: 0,
+    width: '100%',
+    backgroundColor: theme.scrim,
+    pointerEvents: 'none',
+  },
   words: { ...column, paddingHorizontal: space.lg, paddingVertical: space.sm },
 }));

@@ -40,8 +40,8 @@ export function Photo({ picture, label, frame, index, zoom, detailed }: PhotoPro
       style={[styles.photo, shown, zoomStyle]}
     >
       <Image
-        // Android does not decode again for a view that has grown.
-        key={shown.width}
+        // Android does not decode again when turning the phone makes the view larger.
+        key={frame.width}
         source={{ uri: picture.uri }}
         onError={picture.onError}
         fadeDuration={0}

@@ -7,7 +7,7 @@ import { Screen, Text } from '../../../shared/ui';
 import { CachedLabel } from '../../../workspace';
 import type { Size } from '../geometry';
 import type { Paging } from '../hooks/usePager';
-import type { Picture } from '../hooks/usePicture';
+import { usePicture, type Picture } from '../hooks/usePicture';
 import { namedPlaceText, sizeText } from '../wording';
 import { Carousel } from './Carousel';
 import { ViewerBar } from './ViewerBar';
@@ -25,6 +25,8 @@ export function Viewer({ image, ...carousel }: ViewerProps) {
   const [frame, setFrame] = useState<Size>();
   const [pictures, setPictures] = useState<Record<number, Picture | undefined>>({});
   const picture = pictures[image.id];
+  // Keeps the strip's download going until there is a page to take it over.
+  usePicture(image, !frame);
   useAnnouncement(namedPlaceText(image, paging.index, paging.count));
 
   const notePicture = useCallback(
