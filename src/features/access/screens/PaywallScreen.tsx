@@ -19,7 +19,6 @@ export function PaywallScreen() {
   return (
     <SafeAreaView edges={['top', 'left', 'right']} style={styles.screen}>
       <Page contentContainerStyle={styles.page}>
-        <Masthead />
         {verdict === 'unconfirmed' ? <Reconnect /> : <Offer lapsed={verdict === 'lapsed'} />}
       </Page>
     </SafeAreaView>
@@ -42,6 +41,7 @@ function Reconnect() {
   const { busy, outcome, check, restore } = useStoreTasks();
   return (
     <>
+      <Masthead />
       <Notice icon="cloud_off" {...t('access.unconfirmed', { returnObjects: true })} />
       {outcome && <OutcomeBanner outcome={outcome} />}
       <Button label={t('common.retry')} busy={busy === 'check'} onPress={check} />
@@ -75,8 +75,10 @@ function Offer({ lapsed }: { lapsed: boolean }) {
 
   return (
     <>
-      <Pitch />
-      <View style={styles.gap} />
+      <View style={styles.pitch}>
+        <Masthead />
+        <Pitch />
+      </View>
       {news && !(storeSilent && news === 'unreachable') && <OutcomeBanner outcome={news} />}
       {!products && (
         <Panel>
@@ -137,7 +139,7 @@ const useStyles = makeStyles(theme => ({
     paddingHorizontal: space.lg,
   },
   // It gives way to a banner, so that the plans and buttons stay under the thumb.
-  gap: { flexGrow: 1, maxHeight: 320 },
+  pitch: { flexGrow: 1, justifyContent: 'center', gap: space.md, paddingBottom: space.sm },
   terms: { textAlign: 'center' },
   links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
 }));
