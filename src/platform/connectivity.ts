@@ -6,6 +6,7 @@ export function watchConnectivity(): Connectivity {
   // On iOS NetInfo would otherwise call a Google host. It has to be told before the first listener.
   NetInfo.configure({ reachabilityShouldRun: () => false });
   const online = createStore<boolean>(() => true);
-  NetInfo.addEventListener(state => online.setState(state.isConnected !== false));
+  // `isConnected` is also false while the kind of network is unknown, as it can be at launch.
+  NetInfo.addEventListener(state => online.setState(state.type !== 'none'));
   return { isOnline: online.getState, onChange: online.subscribe };
 }

@@ -1,10 +1,12 @@
 import axios, { isAxiosError } from 'axios';
 import type { HttpTransport } from '../shared/services/transport';
 
-export const transport: HttpTransport = async ({ body, onProgress, ...request }) => {
+export const transport: HttpTransport = async ({ headers, body, onProgress, ...request }) => {
   const response = await axios
     .request<string>({
       ...request,
+      // `false` leaves out the header that axios would add.
+      headers: { Accept: false, ...headers },
       data: body,
       adapter: 'xhr',
       // Only in text mode does the cause of a failure reach JavaScript.
@@ -12,7 +14,8 @@ export const transport: HttpTransport = async ({ body, onProgress, ...request })
       transformResponse: [],
       validateStatus: null,
       withCredentials: false,
-      onDownloadProgress: progress => onProgress(progress.loaded),
+      // Android does not count the bytes of a text answer, so the text so far stands in for them.
+      onDownloadProgress: ({ event }) => onProgress(event.target.responseText.length),
     })
     .catch((error: unknown) => {
       // An axios error holds the request and so the token. Only the platform's words go on.
