@@ -1,4 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { addresses } from '../../dev/browser/addresses';
 import { LOGINS } from '../../dev/netbox/logins';
 import { Rackpocket } from '../../src/app/Rackpocket';
 import { newNetBox } from './netbox';
@@ -9,6 +10,13 @@ export const launch = phone => render(<Rackpocket services={phone} />);
 export function restart(phone) {
   screen.unmount();
   launch(phone);
+}
+
+/** Restarts the app on a screen, named by its address in the preview. */
+export function visit(phone, address) {
+  screen.unmount();
+  const linking = { ...addresses, prefixes: ['app:/'], getInitialURL: () => `app:/${address}` };
+  render(<Rackpocket services={phone} linking={linking} />);
 }
 
 export const see = words => screen.findByText(words);

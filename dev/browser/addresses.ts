@@ -55,7 +55,7 @@ export const addresses: LinkingOptions<Routes> = {
   },
 
   getStateFromPath(address) {
-    const url = new URL(address, location.origin);
+    const url = new URL(address, 'http://localhost');
     const path = url.pathname.replace(/^\/|\/$/g, '');
     const {
       tab = 'Browse',
@@ -85,7 +85,7 @@ export const addresses: LinkingOptions<Routes> = {
       return { routes: [home(tab, { name: 'List', params: list })] };
     }
     const record = { type, id: Number(id) };
-    const params = { ...record, display: '', highlight: Number(highlight) || undefined };
+    const params = { ...record, display: `#${id}`, highlight: Number(highlight) || undefined };
     const gallery = imageId
       ? [{ name: 'Gallery', params: { record, imageId: Number(imageId) } }]
       : [];

@@ -5,8 +5,4 @@ export const search = {
       'Type two or more characters of a name, serial or label, an IP or MAC address, or a cable’s number, such as #130.',
   },
   searching: 'Searching',
-  allLocked: {
-    title: 'Your token cannot read any searchable type',
-    advice: 'Ask your NetBox administrator for permission to view them.',
-  },
 } as const;

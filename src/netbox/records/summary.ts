@@ -28,6 +28,7 @@ export function summarize(kind: Kind, source: Source, id: number, of?: RecordRef
     ...((kind.row?.opens && source.link(kind.row.opens)) || self),
     ...statusOf(kind, source),
     url: `/api/${pathOf(self)}/`,
-    subtitle: dotted(...parts),
+    // An arrow is separator enough.
+    subtitle: dotted(...parts).replace(' · →', ' →'),
   };
 }

@@ -1,15 +1,25 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { kindOf } from '../../../netbox/kinds';
 import type { Field, FieldGroup } from '../../../netbox/records/model';
 import { useLargeText } from '../../../shared/hooks/useLargeText';
 import { space } from '../../../shared/theme';
 import { Panel, Section, Text } from '../../../shared/ui';
 import { ValueView } from './ValueView';
 
-const LONGEST_BESIDE_LABEL = 60;
+/** In characters. What people read out, such as an address, should not break across lines. */
+const ROOM_BESIDE_LABEL = { text: 60, mono: 21 };
 
-const needsFullWidth = ({ value }: Field) =>
-  value.as === 'markdown' || ('text' in value && value.text.length > LONGEST_BESIDE_LABEL);
+const overflows = (text: string, mono?: boolean) =>
+  text.length > ROOM_BESIDE_LABEL[mono ? 'mono' : 'text'];
+
+function needsFullWidth({ value }: Field) {
+  if (value.as === 'links') {
+    return value.links.some(link => overflows(link.display, kindOf(link.type).mono));
+  }
+  if (value.as === 'moment') return false;
+  return value.as === 'markdown' || overflows(value.text, value.as === 'text' && value.mono);
+}
 
 export const FieldsSection = memo(function FieldsSection({ title, fields }: FieldGroup) {
   const largeText = useLargeText();

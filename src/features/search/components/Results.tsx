@@ -12,9 +12,11 @@ import { likeliestTypes } from '../likeliestTypes';
 export function Results({ text }: { text: string }) {
   const { t } = useTranslation();
   const { failureOf } = useWorkspace();
-  const [types] = useState(() =>
-    likeliestTypes(text).filter(type => !failedWith(failureOf(recordCount(type)), 'forbidden')),
-  );
+  const [types] = useState(() => {
+    const all = likeliestTypes(text);
+    const unlocked = all.filter(type => !failedWith(failureOf(recordCount(type)), 'forbidden'));
+    return unlocked.length > 0 ? unlocked : all;
+  });
   const readings = useResources(
     types.map(type => listPage({ type }, { text, limit: PREVIEW_ROWS })),
     { priority: 'now' },
@@ -30,7 +32,7 @@ export function Results({ text }: { text: string }) {
   const arrivals = worthShowing.map(({ type }) => type).filter(type => !order.includes(type));
   if (arrivals.length > 0) setOrder([...order, ...arrivals]);
 
-  const [first] = groups;
+  const first = groups[0] ?? readings[0];
   if (first && groups.every(({ value, failure }) => failure && !value?.rows.length)) {
     return <ScreenFailure reading={first} />;
   }
@@ -55,8 +57,7 @@ export function Results({ text }: { text: string }) {
           </Panel>
         </Section>
       )}
-      {!first && <Notice icon="lock" {...t('search.allLocked', { returnObjects: true })} />}
-      {first && !searching && worthShowing.length === 0 && (
+      {!searching && worthShowing.length === 0 && (
         <Notice
           icon="search_off"
           title={t('records.noMatches.title', { text })}
