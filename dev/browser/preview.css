@@ -40,6 +40,11 @@ body,
 * {
   scrollbar-width: none;
 }
+/* On a phone a covered screen keeps its layout, and so a list keeps its position. */
+#app [style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
 #panel {
   display: none;
 }
