@@ -8,6 +8,7 @@ const { endpoints } = demoNetwork();
 const detailOf = (type, record) => parseDetail(kindOf(type), 1, record);
 const changed = (type, change) => detailOf(type, { ...endpoints[type].records[0], ...change });
 const fieldsOf = detail => detail.fields.flatMap(group => group.fields);
+const uncabled = { cable: null, connected_endpoints_reachable: false };
 const metres = { value: 'm', label: 'Meters' };
 
 test.each([
@@ -16,6 +17,10 @@ test.each([
   ['dcim/interfaces', { speed: 0 }, 'Speed', '0 kbps'],
   ['dcim/interfaces', { mtu: 9216 }, 'MTU', '9216'],
   ['dcim/interfaces', { mgmt_only: false }, 'Management only', 'No'],
+  ['dcim/interfaces', { mark_connected: true }, 'Path', 'Marked as connected'],
+  ['dcim/interfaces', { connected_endpoints_reachable: true }, 'Path', 'Reachable'],
+  ['dcim/interfaces', { ...uncabled, type: '1000base-t' }, 'Path', 'Not connected'],
+  ['dcim/interfaces', { ...uncabled, type: 'lag' }, 'Path', undefined],
   ['dcim/interfaces', { label: '' }, 'Label', undefined],
   ['circuits/circuits', { commit_rate: 1544 }, 'Commit rate', '1.544 Mbps'],
   ['circuits/circuits', { install_date: '2026-01-01' }, 'Installed', '1 Jan 2026'],

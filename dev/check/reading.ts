@@ -1,7 +1,7 @@
 import { bookmarksOf } from '../../src/netbox/bookmarks';
 import { failedWith } from '../../src/netbox/failure';
 import { kindOf, MAIN_KINDS } from '../../src/netbox/kinds';
-import { recordCount } from '../../src/netbox/records/lists';
+import { recordCount, onlyCabled } from '../../src/netbox/records/lists';
 import { pathOf } from '../../src/netbox/records/model';
 import type { ListQuery, RecordRef, RecordSummary } from '../../src/netbox/records/model';
 import { byPath, openDetail, preview, scroll, type OpenDetail } from './browse';
@@ -112,11 +112,7 @@ export async function* checkReading(phone: Phone, reach: Reach): Checks {
   });
 
   const forms = readable
-    .flatMap(list =>
-      kindOf(list.type).cabledFilter
-        ? [list, { ...list, filter: { ...list.filter, cabled: 'true' } }]
-        : list,
-    )
+    .flatMap(list => (kindOf(list.type).cabledFilter ? [list, onlyCabled(list)] : list))
     .map(list => [formOf(list), list] as const);
   yield check('forms of list answer every kind of search', new Map(forms), async list => {
     const faults = [];

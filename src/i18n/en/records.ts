@@ -35,7 +35,10 @@ export const records = {
   notTerminated: 'Not terminated',
   reachable: 'Reachable',
   notReachable: 'Not reachable',
-  noCable: 'No cable',
+  notConnected: 'Not connected',
+  markedConnected: 'Marked as connected',
+  fullDepth: 'Full depth',
+  halfDepth: 'Half depth',
   portMapping: 'Position {{from}} → {{to}}',
   cableTypes: {
     cat5e: 'CAT5e',

@@ -23,10 +23,13 @@ export const attachments: Kind[] = [
         return [source.choice('kind')?.label, excerpt === words ? words : `${excerpt}…`];
       },
     },
+    // The author comes as a bare id.
+    omit: ['created_by'],
     parents: ['assigned_object'],
   },
   ...['ipam/fhrp-group-assignments', 'circuits/circuit-group-assignments'].map(type => ({
     type,
+    unsearchable: true,
     row: { fields: ['group'], subtitle: () => [], opens: 'group' },
   })),
   {

@@ -19,6 +19,8 @@ export function destination(source: Source): string | undefined {
   return end && `→ ${end}`;
 }
 
+const UNCABLED_TYPES = ['virtual', 'lag', 'bridge'];
+
 export const connectionGroup: GroupSpec = {
   title: 'connection',
   fields: [
@@ -40,12 +42,13 @@ export const connectionGroup: GroupSpec = {
       read(source) {
         const reachable = source.flag('connected_endpoints_reachable');
         const isLinked = source.link('cable') ?? source.link('wireless_link');
-        if (reachable === undefined) return undefined;
+        if (source.flag('mark_connected')) return textValue(t('records.markedConnected'));
         if (reachable) return textValue(t('records.reachable'));
-        return textValue(t(isLinked ? 'records.notReachable' : 'records.noCable'));
+        if (isLinked) return reachable === false ? textValue(t('records.notReachable')) : undefined;
+        const takesCable = !UNCABLED_TYPES.includes(source.choice('type')?.value ?? '');
+        return takesCable ? textValue(t('records.notConnected')) : undefined;
       },
     },
-    'mark_connected',
   ],
 };
 

@@ -1,8 +1,6 @@
-import { t } from '../../i18n';
 import { coreField } from '../records/fields';
-import { linksValue } from '../records/values';
 import { contacts, journal } from './common';
-import type { FieldSpec, GroupSpec, Kind } from './kind';
+import type { GroupSpec, Kind } from './kind';
 
 const SIDES = ['termination_a', 'termination_z'] as const;
 const SIDE_FIELDS = [
@@ -15,19 +13,10 @@ const SIDE_FIELDS = [
 
 const sideGroup = (side: (typeof SIDES)[number]): GroupSpec => ({
   title: side,
-  fields: [
-    ...SIDE_FIELDS.map((label): FieldSpec => ({
-      label,
-      read: source => coreField(source.nested(side), label),
-    })),
-    {
-      label: 'cable_and_path',
-      read(source) {
-        const end = source.link(side);
-        return linksValue(end && { ...end, display: t(`labels.${side}`) });
-      },
-    },
-  ],
+  fields: SIDE_FIELDS.map(label => ({
+    label,
+    read: source => coreField(source.nested(side), label),
+  })),
 });
 
 export const circuit: Kind = {
@@ -59,6 +48,7 @@ export const circuit: Kind = {
     },
   ],
   relations: [
+    { type: 'circuits/circuit-terminations', by: 'circuit_id', title: 'terminations' },
     {
       type: 'dcim/cables',
       by(_, source) {

@@ -35,6 +35,14 @@ const components = (part: string): RelationSpec => ({
   unless: source => hasNo(source, part),
 });
 
+/** A filter on the id of a record that the device links to. */
+const byLink =
+  (key: string, filter: string): RelationSpec['by'] =>
+  (_, source) => {
+    const link = source.link(key);
+    return link && { [filter]: link.id };
+  };
+
 function inRack(source: Source): RecordLink | undefined {
   const rack = source.link('rack');
   const position = source.number('position');
@@ -94,6 +102,11 @@ export const device: Kind = {
       rank: 'lead',
       unless: hasNoInterfaces,
     },
+    {
+      type: 'dcim/devices',
+      by: byLink('virtual_chassis', 'virtual_chassis_id'),
+      title: 'stack_members',
+    },
     { type: 'ipam/ip-addresses', by: 'device_id', unless: hasNoInterfaces },
     {
       type: 'dcim/cables',
@@ -103,6 +116,7 @@ export const device: Kind = {
     ...[...PORTS, 'device-bay', 'module-bay'].map(components),
     { type: 'dcim/modules', by: 'device_id', unless: source => hasNo(source, 'module-bay') },
     components('inventory-item'),
+    { type: 'dcim/device-types', by: byLink('device_type', 'id'), title: 'size_and_weight' },
     {
       type: 'dcim/virtual-device-contexts',
       by: 'device_id',

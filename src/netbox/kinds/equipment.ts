@@ -1,5 +1,6 @@
 import { t } from '../../i18n';
 import { reservedUnits } from '../records/fields';
+import { measureText } from '../records/units';
 import { EQUIPMENT_HUES } from './common';
 import type { Kind } from './kind';
 
@@ -12,8 +13,24 @@ const bay = (type: string, occupant: string): Kind => ({
   parents: ['device'],
 });
 
-/** What devices and racks hold, besides ports. */
+/** Models of device, and what devices and racks hold besides ports. */
 export const equipment: Kind[] = [
+  {
+    type: 'dcim/device-types',
+    row: {
+      fields: ['u_height', 'is_full_depth', 'weight', 'weight_unit'],
+      subtitle(source) {
+        const height = source.number('u_height');
+        const depth = source.flag('is_full_depth') ? 'fullDepth' : 'halfDepth';
+        return [
+          height === undefined ? undefined : t('records.height', { height }),
+          height ? t(`records.${depth}`) : undefined,
+          measureText(source, 'weight', 'weight_unit'),
+        ];
+      },
+    },
+    relations: [{ type: 'dcim/devices', by: 'device_type_id' }],
+  },
   bay('dcim/device-bays', 'installed_device'),
   bay('dcim/module-bays', 'installed_module'),
   {

@@ -1,4 +1,4 @@
-import { contacts } from './common';
+import { contacts, PLACE_HUES } from './common';
 import type { Kind } from './kind';
 
 const listing = (by: string, ...types: string[]) => types.map(type => ({ type, by }));
@@ -13,7 +13,6 @@ export const groupings: Kind[] = [
   { type: 'dcim/site-groups', parents: ['parent'], relations: listing('group_id', 'dcim/sites') },
   { type: 'dcim/rack-roles', relations: listing('role_id', 'dcim/racks') },
   { type: 'dcim/device-roles', relations: listing('role_id', 'dcim/devices') },
-  { type: 'dcim/device-types', relations: listing('device_type_id', 'dcim/devices') },
   { type: 'dcim/manufacturers', relations: listing('manufacturer_id', 'dcim/device-types') },
   { type: 'dcim/platforms', relations: listing('platform_id', 'dcim/devices') },
   {
@@ -40,6 +39,7 @@ export const groupings: Kind[] = [
   { type: 'ipam/vlan-groups', parents: ['scope'], relations: listing('group_id', 'ipam/vlans') },
   {
     type: 'virtualization/clusters',
+    statusHues: { ...PLACE_HUES, offline: 'red' },
     relations: listing('cluster_id', 'virtualization/virtual-machines'),
   },
 ];

@@ -100,6 +100,13 @@ export const deviceInterface: Kind = {
     },
     { type: 'dcim/interfaces', by: 'parent_id', title: 'child_interfaces', rank: 'rare' },
     trunkVlans('interface_id'),
+    attached('dcim/inventory-items', 'component'),
+    {
+      type: 'circuits/virtual-circuit-terminations',
+      by: 'interface_id',
+      rank: 'rare',
+      unless: source => source.choice('type')?.value !== 'virtual',
+    },
     {
       ...attached('ipam/fhrp-group-assignments', 'interface'),
       unless: source => source.number('count_fhrp_groups') === 0,

@@ -1,4 +1,5 @@
 import { t } from '../../i18n';
+import type { Source } from '../records/source';
 import { ipAddressIn } from '../records/spellings';
 import { linksValue, remark } from '../records/values';
 import { contacts, IPAM_HUES, journal, routingTable } from './common';
@@ -17,6 +18,9 @@ const assignment: FieldSpec = {
     return source.raw('assigned_object') === null ? remark(t('records.unassigned')) : undefined;
   },
 };
+
+const hasNoDevice = (source: Source) => !source.nested('assigned_object').link('device');
+const ofItsDevice = { type: 'dcim/devices', rank: 'rare', unless: hasNoDevice } as const;
 
 export const ipAddress: Kind = {
   type: 'ipam/ip-addresses',
@@ -48,5 +52,17 @@ export const ipAddress: Kind = {
     { title: 'address', fields: ['dns_name', routingTable, 'role', 'family', 'tenant', 'owner'] },
     { title: 'nat', fields: ['nat_inside', 'nat_outside'] },
   ],
-  relations: [{ type: 'ipam/services', by: 'ip_address_id', rank: 'rare' }, contacts, journal],
+  relations: [
+    {
+      ...ofItsDevice,
+      title: 'primary_address_of',
+      by: ({ id }, source) => ({
+        [`primary_ip${source.text('address')?.includes(':') ? 6 : 4}_id`]: id,
+      }),
+    },
+    { ...ofItsDevice, title: 'oob_address_of', by: 'oob_ip_id' },
+    { type: 'ipam/services', by: 'ip_address_id', rank: 'rare' },
+    contacts,
+    journal,
+  ],
 };

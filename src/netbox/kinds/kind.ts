@@ -52,6 +52,8 @@ export interface Kind {
     opens?: string;
   };
   lookup?(text: string): Lookup | undefined;
+  /** Its endpoint has no `q`, so its lists have no filter box. */
+  unsearchable?: boolean;
   /** Whether its lists offer "Cabled only". */
   cabledFilter?: boolean;
   /** The fields that say where it is. The links among them are its parents, outermost first. */

@@ -2,9 +2,10 @@ import { t } from '../../i18n';
 import type { Source } from '../records/source';
 import { linksValue } from '../records/values';
 import { connectionGroup, destination, portPicture } from './cabled';
-import type { Kind } from './kind';
+import type { GroupSpec, Kind } from './kind';
 
-const cabled = { mono: true, groups: [connectionGroup], picture: portPicture };
+const groups: GroupSpec[] = [{ ...connectionGroup, fields: [...connectionGroup.fields, 'type'] }];
+const cabled = { mono: true, groups, picture: portPicture };
 
 /** Only the port at either end of a path knows its far end. A panel's port knows its peer. */
 const devicePort = (name: string, role: 'endpoint' | 'passThrough'): Kind => ({
@@ -42,7 +43,7 @@ function panelPort(side: 'front' | 'rear', other: 'front' | 'rear'): Kind {
     );
   return {
     ...devicePort(`${side}-ports`, 'passThrough'),
-    groups: [connectionGroup, { title: 'through_panel', fields: [{ label, read }] }],
+    groups: [...groups, { title: 'through_panel', fields: [{ label, read }] }],
   };
 }
 
@@ -71,5 +72,13 @@ export const ports: Kind[] = [
     },
     parents: ['power_panel'],
   },
-  { ...cabled, type: 'circuits/circuit-terminations', parents: ['circuit'] },
+  {
+    ...cabled,
+    type: 'circuits/circuit-terminations',
+    row: {
+      fields: ['pp_info', 'cable', 'link_peers'],
+      subtitle: source => [source.text('pp_info'), destination(source)],
+    },
+    parents: ['circuit'],
+  },
 ];

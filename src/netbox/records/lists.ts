@@ -22,7 +22,7 @@ export interface PageRange {
   offset?: number;
 }
 
-/** A server can repeat a row where records are added between two calls. */
+/** A server can repeat a row where records are added between two calls, or a filter joins tables. */
 export const distinctRows = (rows: RecordSummary[]) => [
   ...new Map(rows.map(row => [row.url, row])).values(),
 ];
@@ -36,7 +36,8 @@ async function getRows(api: Api, query: ListQuery, params: Params, offset: numbe
     const id = source.number('id');
     return id === undefined ? [] : summarize(kind, source, id, query.of);
   });
-  return { ...page, rows };
+  const distinct = distinctRows(rows);
+  return { ...page, rows: distinct, count: page.count - rows.length + distinct.length };
 }
 
 export const listPage = (
@@ -48,8 +49,9 @@ export const listPage = (
     if (text.length > LONGEST_TEXT) {
       throw new Failure({ kind: 'tooLong', characters: LONGEST_TEXT });
     }
-    const lookup = text ? kindOf(query.type).lookup?.(text) : undefined;
-    const search = lookup?.only ?? (text ? { q: text } : undefined);
+    const kind = kindOf(query.type);
+    const lookup = text ? kind.lookup?.(text) : undefined;
+    const search = lookup?.only ?? (text && !kind.unsearchable ? { q: text } : undefined);
     const [page, exact] = await Promise.all([
       getRows(api, query, { ...search, limit }, offset),
       lookup?.also && offset === 0 ? getRows(api, query, { ...lookup.also, limit }, 0) : undefined,
@@ -58,6 +60,11 @@ export const listPage = (
     const rows = distinctRows([...exact.rows, ...page.rows]);
     return { ...page, rows, count: page.count + rows.length - page.rows.length };
   },
+});
+
+export const onlyCabled = (query: ListQuery): ListQuery => ({
+  ...query,
+  filter: { ...query.filter, cabled: 'true' },
 });
 
 export const recordCount = (type: string): Resource<number> => ({

@@ -20,7 +20,10 @@ const OMITTED = [
   /^(id|url|display|display_url|_depth|_occupied)$/,
   // Counts leave out what a record has indirectly. Each relation shows its own, true count.
   /^(children|count_\w+)$/,
-  /^(circuit|cluster|device|devicetype|interface|inventory_item|ipaddress|powerfeed|power_outlet|prefix|rack|site|virtual_disk|virtualmachine|vlan|vrf|\w+_(port|bay|template))_count$/,
+  /^(aggregate|asn|circuit|cluster|contact|device|interface|ipaddress|prefix|rack|site|tenant|vlan|vrf)_count$/,
+  /^(module|(device|module)type|inventory_?item|power(feed|_outlet)|virtual_?(disk|machine)|\w+_(port|bay|template))_count$/,
+  // A port's Path row says these two in words.
+  /^(mark_connected|connected_endpoints_reachable)$/,
   // The same as `primary_ip4` or `primary_ip6`, and as `mac_address`.
   /^(primary_ip|primary_mac_address)$/,
 ];

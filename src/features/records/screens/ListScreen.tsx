@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { kindOf } from '../../../netbox/kinds';
 import { typeLabel } from '../../../netbox/records/labels';
+import { onlyCabled } from '../../../netbox/records/lists';
 import { fullName } from '../../../netbox/records/model';
 import { visibleText } from '../../../netbox/typedText';
 import { numberText } from '../../../shared/format';
@@ -14,12 +15,13 @@ import { RecordList } from '../components/RecordList';
 
 export function ListScreen({ route }: ScreenProps<'List'>) {
   const { t } = useTranslation();
-  const { type, filter, of, title } = route.params;
+  const { type, of, title } = route.params;
   const [typed, setTyped] = useState(route.params.text ?? '');
   const [cabledOnly, setCabledOnly] = useState(false);
   const [count, setCount] = useState<number>();
   const text = useSettled(visibleText(typed));
-  const query = { type, of, filter: cabledOnly ? { ...filter, cabled: 'true' } : filter };
+  const query = cabledOnly ? onlyCabled(route.params) : route.params;
+  const kind = kindOf(type);
 
   return (
     <Screen
@@ -40,8 +42,10 @@ export function ListScreen({ route }: ScreenProps<'List'>) {
             {fullName(of)}
           </Text>
         )}
-        <SearchBox label={t('records.filter')} value={typed} onChangeText={setTyped} />
-        {kindOf(type).cabledFilter && (
+        {!kind.unsearchable && (
+          <SearchBox label={t('records.filter')} value={typed} onChangeText={setTyped} />
+        )}
+        {kind.cabledFilter && (
           <Segments
             label={t('records.show')}
             options={[
