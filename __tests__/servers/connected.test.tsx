@@ -1,8 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { AppState } from 'react-native';
 import { LOGINS } from '../../dev/netbox/logins';
 import { connected, restart, see, tap, type } from '../support/app';
-import { browsing, card, savedProfiles } from './support';
+import { browsing, card, moveApp, savedProfiles } from './support';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const LOCKED = 'Your token cannot read this type';
@@ -18,23 +17,18 @@ async function settled(options) {
   return { phone, netbox };
 }
 
-beforeEach(() => AppState.addEventListener.mockClear());
-
-const returnToApp = () =>
-  AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active'));
-
 test('the workspace opens from what is stored while the server is silent', async () => {
   const { phone, netbox } = await connected();
   netbox.behaviour.fault = { kind: 'hang' };
   restart(phone);
   await tap('Settings', 'tab');
   expect(await see('4.6.8')).toBeOnTheScreen();
-  expect(screen.queryByRole('alert')).toBeNull();
+  expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
 });
 
 test.each([
   ['a launch', restart],
-  ['a return to the app', returnToApp],
+  ['a return to the app', () => moveApp('active')],
 ])('%s refreshes the version, the user and the time of the connection', async (_, open) => {
   const { phone, netbox } = await settled();
   netbox.behaviour.version = '4.7.2';
@@ -65,7 +59,7 @@ test('a server that has left 4.x says so for as long as that is true', async () 
   restart(phone);
   await tap('Settings', 'tab');
   await see('4.6.9');
-  expect(screen.queryByText(MOVED_ON)).toBeNull();
+  expect(screen.queryByText(MOVED_ON)).not.toBeOnTheScreen();
 });
 
 test('a token that has stopped working locks no tile, and Edit replaces it', async () => {
@@ -74,13 +68,13 @@ test('a token that has stopped working locks no tile, and Edit replaces it', asy
   restart(phone);
   await see('Token rejected');
   await see(/has expired/);
-  expect(screen.queryByText(LOCKED)).toBeNull();
+  expect(screen.queryByText(LOCKED)).not.toBeOnTheScreen();
 
   await tap('Edit');
   await type('API token', LOGINS.admin.token);
   await tap('Test & Save');
   await browsing('Lab');
-  expect(screen.queryByText('Token rejected')).toBeNull();
+  expect(screen.queryByText('Token rejected')).not.toBeOnTheScreen();
 });
 
 test('a token that stops in the middle of browsing is flagged until it works again', async () => {
@@ -95,7 +89,7 @@ test('a token that stops in the middle of browsing is flagged until it works aga
   delete netbox.logins.field.rejection;
   await tap('Test & Save');
   await screen.findByRole('heading', { name: 'Settings' });
-  await waitFor(() => expect(screen.queryByText('Token rejected')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Token rejected')).not.toBeOnTheScreen());
 });
 
 test.each([
@@ -111,15 +105,15 @@ test.each([
   netbox.behaviour.fault = { kind: 'html', status };
   restart(phone);
   await see(title);
-  expect(screen.queryByText(LOCKED)).toBeNull();
+  expect(screen.queryByText(LOCKED)).not.toBeOnTheScreen();
 
   await tap('Sites');
   await screen.findAllByText(site.name);
   await see(title);
-  expect(screen.queryByText(/Sign in to continue|<html/)).toBeNull();
+  expect(screen.queryByText(/Sign in to continue|<html/)).not.toBeOnTheScreen();
   await tap('Retry');
   netbox.behaviour.fault = null;
-  await waitFor(() => expect(screen.queryByText(title)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(title)).not.toBeOnTheScreen());
 });
 
 test.each([
@@ -140,7 +134,7 @@ test('the warning comes in the last 14 days of a token, also offline', async () 
   await see(/Token expires on/);
   await tap('Back');
   await browsing('Lab');
-  expect(screen.queryByText(/Token expires on/)).toBeNull();
+  expect(screen.queryByText(/Token expires on/)).not.toBeOnTheScreen();
 
   phone.connectivity.setOnline(false);
   phone.clock.move(0.2 * DAY_MS);

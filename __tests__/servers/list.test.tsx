@@ -37,7 +37,7 @@ test.each(['Production', 'Lab'])('renaming %s keeps its unseen token, and return
   await type('Name', 'Renamed');
   await tap('Test & Save');
   await card('Renamed');
-  expect(screen.queryByText('Discard what you typed?')).toBeNull();
+  expect(screen.queryByText('Discard what you typed?')).not.toBeOnTheScreen();
   expect([...phone.secrets.values]).toEqual(tokens);
   expect(activeNames(phone)).toEqual([name === 'Lab' ? 'Production' : 'Renamed']);
 });
@@ -112,7 +112,7 @@ test('leaving the form asks first, ends the test and saves nothing', async () =>
 test('deleting another server stays on the list', async () => {
   const { phone } = await withTwoServers();
   await deleteServer('Lab');
-  await waitFor(() => expect(screen.queryByText('Lab')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Lab')).not.toBeOnTheScreen());
   await card('Production');
   expect(savedTokens(phone)).toEqual([LOGINS.admin.token]);
 });
@@ -160,7 +160,7 @@ test('after a switch, a late answer of the old server is neither shown nor store
   await tap('Sites');
   held.forEach(arrive => arrive());
   await screen.findAllByText(lab.data.endpoints['dcim/sites'].records[0].name);
-  expect(screen.queryByText('Late', { includeHiddenElements: true })).toBeNull();
+  expect(screen.queryByText('Late', { includeHiddenElements: true })).not.toBeOnTheScreen();
   expect([...phone.storage.values.values()].join()).not.toContain('"Late"');
   expect([...phone.storage.values.keys()].join()).not.toContain(tokenRef);
 });

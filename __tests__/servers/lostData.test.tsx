@@ -63,7 +63,7 @@ test('a keychain that cannot be read at launch gives Retry, and loses nothing', 
   const mend = breakStore(phone.secrets, 'get');
   restart(phone);
   await see(UNREADABLE);
-  expect(screen.queryByText(GONE)).toBeNull();
+  expect(screen.queryByText(GONE)).not.toBeOnTheScreen();
   mend();
   await tap('Retry');
   await browsing('Lab');

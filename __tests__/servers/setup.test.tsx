@@ -5,7 +5,15 @@ import { makeCertificate } from '../../dev/netbox/certificate';
 import { LOGINS } from '../../dev/netbox/logins';
 import { see, tap, testAndSave, type } from '../support/app';
 import { newNetBox } from '../support/netbox';
-import { atSetup, breakStore, browsing, savedProfiles, savedTokens, tokensSeenBy } from './support';
+import {
+  atSetup,
+  breakStore,
+  browsing,
+  moveApp,
+  savedProfiles,
+  savedTokens,
+  tokensSeenBy,
+} from './support';
 
 const TOKEN = LOGINS.field.token;
 const [KEY, SECRET] = TOKEN.split('.');
@@ -178,7 +186,7 @@ test('correcting a field ends the test, so nobody waits for a wrong address', as
   await testAndSave({ url: silent.url });
   await screen.findByLabelText('Server reached, checking');
   await type('Server URL', netbox.url);
-  await waitFor(() => expect(screen.queryByText('Server reached')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Server reached')).not.toBeOnTheScreen());
 
   await tap('Test & Save');
   await browsing('Lab');
@@ -217,6 +225,10 @@ test('the token is masked and never corrected, with Paste and Show', async () =>
   expect(field().props).toMatchObject({ secureTextEntry: false, autoCorrect: false });
   await tap('Hide');
   expect(field()).toHaveProp('secureTextEntry', true);
+
+  await tap('Show');
+  moveApp('inactive');
+  await waitFor(() => expect(field()).toHaveProp('secureTextEntry', true));
 });
 
 test('the help says where a token is made and what it needs', async () => {

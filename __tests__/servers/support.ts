@@ -1,4 +1,5 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 import { LOGINS } from '../../dev/netbox/logins';
 import { connected, launch, tap, testAndSave } from '../support/app';
 import { newNetBox } from '../support/netbox';
@@ -50,6 +51,11 @@ export const savedTokens = phone => [...phone.secrets.values.values()];
 export const tokensSeenBy = netbox => [
   ...new Set(netbox.requests.map(({ headers }) => headers.authorization?.replace('Bearer ', ''))),
 ];
+
+beforeEach(() => AppState.addEventListener.mockClear());
+
+export const moveApp = state =>
+  AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state));
 
 /** Makes one method of a store fail. Returns the way to mend it. */
 export function breakStore(store, method) {

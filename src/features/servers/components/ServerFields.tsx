@@ -1,6 +1,7 @@
-import { useState, type ComponentProps } from 'react';
+import { useEffect, useState, type ComponentProps } from 'react';
 import { useController, useFormState, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { AppState, View } from 'react-native';
 import { cleanToken } from '../../../netbox/connection/token';
 import { failureText } from '../../../netbox/failureText';
 import { bestEffort } from '../../../shared/promises';
@@ -15,9 +16,11 @@ interface FormFieldProps extends ComponentProps<typeof TextField> {
   name: keyof TypedFields;
   /** Another field, whose fault depends on this one. */
   affects?: keyof TypedFields;
+  /** Hears how far down the page a field starts. */
+  onPlaced(name: keyof TypedFields, top: number): void;
 }
 
-function FormField({ form, name, affects, note, ...input }: FormFieldProps) {
+function FormField({ form, name, affects, onPlaced, note, ...input }: FormFieldProps) {
   const { t } = useTranslation();
   const {
     field: { ref, value, onChange },
@@ -29,24 +32,26 @@ function FormField({ form, name, affects, note, ...input }: FormFieldProps) {
       ? failureText({ kind: 'token', fault: 'incomplete' })
       : fault && t(`servers.faults.${fault}`, { returnObjects: true });
   return (
-    <TextField
-      {...input}
-      ref={ref}
-      value={value}
-      onChangeText={onChange}
-      error={words?.title}
-      note={words?.advice ?? note}
-    />
+    <View onLayout={({ nativeEvent }) => onPlaced(name, nativeEvent.layout.y)}>
+      <TextField
+        {...input}
+        ref={ref}
+        value={value}
+        onChangeText={onChange}
+        error={words?.title}
+        note={words?.advice ?? note}
+      />
+    </View>
   );
 }
 
-interface ServerFieldsProps {
-  form: Form;
+interface ServerFieldsProps extends Pick<FormFieldProps, 'form' | 'onPlaced'> {
   hasSavedToken: boolean;
   onSubmit(): void;
 }
 
-export function ServerFields({ form, hasSavedToken, onSubmit }: ServerFieldsProps) {
+export function ServerFields({ hasSavedToken, onSubmit, ...common }: ServerFieldsProps) {
+  const { form } = common;
   const { t } = useTranslation();
   const { clipboard } = useServices();
   const toast = useToast();
@@ -54,6 +59,12 @@ export function ServerFields({ form, hasSavedToken, onSubmit }: ServerFieldsProp
   const { errors } = useFormState({ control: form.control });
   const keepsToken = hasSavedToken && !errors.token;
   const toNext = { returnKeyType: 'next', submitBehavior: 'submit' } as const;
+
+  // The app switcher keeps a picture of the screen.
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', () => setMasked(true));
+    return () => subscription.remove();
+  }, []);
 
   async function paste() {
     const text = await bestEffort(clipboard.read());
@@ -65,7 +76,7 @@ export function ServerFields({ form, hasSavedToken, onSubmit }: ServerFieldsProp
     <>
       <FormField
         {...toNext}
-        form={form}
+        {...common}
         name="name"
         label={t('servers.name')}
         placeholder={t('servers.nameExample')}
@@ -74,7 +85,7 @@ export function ServerFields({ form, hasSavedToken, onSubmit }: ServerFieldsProp
       />
       <FormField
         {...toNext}
-        form={form}
+        {...common}
         name="url"
         affects="token"
         label={t('servers.url')}
@@ -84,7 +95,7 @@ export function ServerFields({ form, hasSavedToken, onSubmit }: ServerFieldsProp
         onSubmitEditing={() => form.setFocus('token')}
       />
       <FormField
-        form={form}
+        {...common}
         name="token"
         label={t('servers.token')}
         placeholder={t(keepsToken ? 'servers.tokenSaved' : 'servers.tokenExample')}

@@ -1,14 +1,15 @@
 import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, KeyboardAvoidingView, StyleSheet, View, type ScrollView } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { bestEffort } from '../../../shared/promises';
 import { column, space } from '../../../shared/theme';
-import { Banner, Button, ConfirmSheet, Page, Screen } from '../../../shared/ui';
+import { Banner, Button, ConfirmSheet, Hairline, Page, Screen } from '../../../shared/ui';
 import { useStack } from '../../../workspace';
 import { useConnectionTest } from '../hooks/useConnectionTest';
+import { useOutcomeInView } from '../hooks/useOutcomeInView';
 import { useProfiles, type ServerProfile } from '../profiles';
 import { serverFields, type CleanFields, type FieldFault } from '../serverFields';
 import { ServerFields } from './ServerFields';
@@ -32,8 +33,8 @@ export function ServerForm({ profile, hasSavedToken, children, ...screen }: Serv
   const stack = useStack();
   const profiles = useProfiles();
   const test = useConnectionTest();
+  const outcome = useOutcomeInView();
   const paddingBottom = useSafeAreaInsets().bottom + space.md;
-  const page = useRef<ScrollView>(null);
   const submitting = useRef(false);
   const [storageFault, setStorageFault] = useState<'storageUnreadable' | 'storageUnwritable'>();
   const [saved, setSaved] = useState(false);
@@ -41,6 +42,8 @@ export function ServerForm({ profile, hasSavedToken, children, ...screen }: Serv
   const form = useForm({
     defaultValues: { name: profile?.name ?? '', url: profile?.baseUrl ?? '', token: '' },
     resolver: serverFields(hasSavedToken ? profile?.baseUrl : undefined),
+    // Focus would bring the keyboard back, over the words under the field.
+    shouldFocusError: false,
   });
   const { isDirty, isSubmitting } = form.formState;
 
@@ -50,18 +53,22 @@ export function ServerForm({ profile, hasSavedToken, children, ...screen }: Serv
   useEffect(() => {
     if (saved && stack.isFocused() && stack.canGoBack()) stack.goBack();
   }, [saved, stack]);
-  // What is tested has to be what the fields say, and a wrong address can take 15 seconds to fail.
+  // Typing ends the test: it would save the old values, and a wrong address can take 15 seconds.
+  const onTyped = useEffectEvent(() => {
+    test.stop();
+    outcome.release();
+  });
   useEffect(
-    () => form.subscribe({ formState: { values: true }, callback: test.stop }),
-    [form, test.stop],
+    () => form.subscribe({ formState: { values: true }, callback: () => onTyped() }),
+    [form],
   );
 
   async function testAndSave({ name, baseUrl, token: typed }: CleanFields) {
+    outcome.follow([]);
     const token = typed ?? (profile && (await bestEffort(profiles.tokenOf(profile))));
     if (token === undefined) return setStorageFault('storageUnreadable');
     if (token === null) return form.setError('token', { type: 'token.gone' satisfies FieldFault });
 
-    Keyboard.dismiss();
     const identity = await test.run({ baseUrl, token });
     if (!identity) return;
     await profiles.save({ id: profile?.id, name, baseUrl, token, identity }).then(
@@ -73,22 +80,24 @@ export function ServerForm({ profile, hasSavedToken, children, ...screen }: Serv
   async function submit() {
     if (submitting.current) return;
     submitting.current = true;
+    Keyboard.dismiss();
     test.reset();
     setStorageFault(undefined);
-    await form.handleSubmit(testAndSave)();
+    await form.handleSubmit(testAndSave, faults => outcome.follow(Object.keys(faults)))();
     submitting.current = false;
   }
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <Screen {...screen}>
-        <Page
-          ref={page}
-          contentContainerStyle={styles.page}
-          onContentSizeChange={() => (test.progress || storageFault) && page.current?.scrollToEnd()}
-        >
+        <Page {...outcome.pageProps} contentContainerStyle={styles.page}>
           {children}
-          <ServerFields form={form} hasSavedToken={hasSavedToken} onSubmit={submit} />
+          <ServerFields
+            form={form}
+            hasSavedToken={hasSavedToken}
+            onSubmit={submit}
+            onPlaced={outcome.placeField}
+          />
           <TokenHelp />
           {test.progress && <TestSteps {...test.progress} />}
           {storageFault && (
@@ -99,6 +108,7 @@ export function ServerForm({ profile, hasSavedToken, children, ...screen }: Serv
             />
           )}
         </Page>
+        <Hairline />
         <View style={[styles.footer, { paddingBottom }]}>
           <Button label={t('servers.testAndSave')} busy={isSubmitting} onPress={submit} />
         </View>

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { createClient, type Client, type Credentials } from '../../../netbox/client';
 import { identify, type ConnectionStep } from '../../../netbox/connection/identity';
 import { asFailure, failedWith, type Failure } from '../../../netbox/failure';
@@ -16,8 +16,8 @@ export function useConnectionTest() {
   const client = useRef<Client>(undefined);
   const [progress, setProgress] = useState<TestProgress>();
 
-  const stop = useCallback(() => client.current?.close(), []);
-  useEffect(() => stop, [stop]);
+  const stop = () => client.current?.close();
+  useEffect(() => stop, []);
 
   /** Gives the server's and the user's identity, or nothing where a step failed. */
   async function run(credentials: Credentials) {
