@@ -9,10 +9,31 @@ import type { PathCable, Point, Step } from './pathSteps';
 /** The points that a path passes on one device or circuit, in order. */
 export type Stop = [Point, ...Point[]];
 
+export interface StagedCable extends PathCable {
+  /** The ports that it joins, where it is one of several side by side. */
+  joins?: string;
+}
+
 /** One band of the drawing. Several stops in it are the branches of a breakout. */
-export type Stage = { stops: Stop[] } | { cables: PathCable[] };
+export type Stage = { stops: Stop[] } | { cables: StagedCable[] };
 
 const ownerOf = ({ owner, link }: Point) => pathOf(owner ?? link);
+
+const pointsIn = (step: Step | undefined) => (step && 'points' in step ? step.points : []);
+
+function endName([first, ...others]: Point[]): string {
+  if (!first) return t('records.looseEnd');
+  const more = others.length > 0 && `+${others.length}`;
+  return [first.owner?.display, first.name, more].filter(Boolean).join(' ');
+}
+
+function staged(cables: PathCable[], sides: (Step | undefined)[]): StagedCable[] {
+  if (cables.length === 1) return cables;
+  return cables.map(cable => {
+    const ends = sides.map(side => pointsIn(side).filter(port => port.cableId === cable.link.id));
+    return { ...cable, joins: ends.map(endName).join(' → ') };
+  });
+}
 
 /**
  * Stops and cables in turn. The way into a panel and the way out of it make one stop, and two
@@ -22,9 +43,9 @@ export function stagesOf({ steps }: CablePath): Stage[] {
   const stages: Stage[] = [];
   let stops: Stop[] = [];
   const stopOf = (point: Point) => stops.find(([first]) => ownerOf(first) === ownerOf(point));
-  for (const step of steps) {
+  for (const [index, step] of steps.entries()) {
     if ('cables' in step) {
-      stages.push(step);
+      stages.push({ cables: staged(step.cables, [steps[index - 1], steps[index + 1]]) });
       stops = [];
       continue;
     }
@@ -48,16 +69,9 @@ export function unusualStatus({ look }: PathCable) {
   return { label: look.status.label, hue: statusOf(cableKind, new Source(look)).statusHue };
 }
 
-function stepName(step: Step | undefined): string {
-  const [first, ...others] = step && 'points' in step ? step.points : [];
-  if (!first) return t('records.looseEnd');
-  const more = others.length > 0 && `+${others.length}`;
-  return [first.owner?.display, first.name, more].filter(Boolean).join(' ');
-}
-
 export const endNames = ({ steps }: CablePath) => ({
-  from: stepName(steps[0]),
-  to: stepName(steps[steps.length - 1]),
+  from: endName(pointsIn(steps[0])),
+  to: endName(pointsIn(steps[steps.length - 1])),
 });
 
 /** In the order of their names, with `Port 2` before `Port 10`. NetBox's own order is by age. */

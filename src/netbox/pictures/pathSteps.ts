@@ -13,6 +13,7 @@ export interface Point {
   /** Its device or circuit. */
   owner?: RecordLink;
   provider?: string;
+  cableId?: number;
 }
 
 export interface CableLook {
@@ -71,6 +72,7 @@ function pointFrom(source: Source, link: RecordLink): Point {
     name: circuit && side ? t('pictures.path.side', { side }) : link.display,
     owner: link.host ?? circuit,
     provider: source.nested('circuit').link('provider')?.display,
+    cableId: source.link('cable')?.id,
   };
 }
 

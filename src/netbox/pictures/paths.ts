@@ -93,13 +93,23 @@ async function pathsThrough(api: Api, port: RecordRef): Promise<CablePath[]> {
  */
 function distinct(paths: CablePath[]): CablePath[] {
   const entries = paths.map((path, order) => ({ path, order, records: new Set(recordsOn(path)) }));
+  // Only paths that share a record can repeat each other, which matters where there are hundreds.
+  const passing = new Map<string, typeof entries>();
+  for (const entry of entries) {
+    for (const record of entry.records) {
+      if (!passing.has(record)) passing.set(record, []);
+      passing.get(record)?.push(entry);
+    }
+  }
   return entries.flatMap(({ path, order, records }) => {
-    const own = [...records];
-    const isRepeat = entries.some(
-      other =>
-        (other.records.size > records.size || other.order < order) &&
-        own.every(record => other.records.has(record)),
-    );
+    const [origin = '', ...rest] = records;
+    const isRepeat = passing
+      .get(origin)
+      ?.some(
+        other =>
+          (other.records.size > records.size || other.order < order) &&
+          rest.every(record => other.records.has(record)),
+      );
     return isRepeat ? [] : path;
   });
 }
@@ -129,16 +139,16 @@ const cheapestFirst = (a: RecordRef[], b: RecordRef[]) =>
 export const cablePaths = ({ subject, ends, hop }: PathPicture): Resource<Paths> => ({
   key: `paths:${pathOf(subject)}:${hop.flatMap(linksIn).map(({ id }) => id)}`,
   async load(api) {
-    let ending: CablePath['ending'] = 'unreadable';
-    for (const end of [...ends].sort(cheapestFirst)) {
-      const found = await follow(api, end);
-      if (found?.paths.length) return found;
-      if (found) ending = 'unused';
-    }
     // A cable with a path's end on each side is that whole path.
-    if (endsPath(hop[0]) && endsPath(hop[2])) ending = 'complete';
-    if (ends.flat().length === 0) ending = 'unused';
-    return { paths: [{ steps: hop, ending }], portsLeft: 0 };
+    const alone = (ending: CablePath['ending']): CablePath[] => [
+      { steps: hop, ending: endsPath(hop[0]) && endsPath(hop[2]) ? 'complete' : ending },
+    ];
+    const candidates = ends.filter(end => end.length > 0).sort(cheapestFirst);
+    for (const end of candidates) {
+      const found = await follow(api, end);
+      if (found) return found.paths.length > 0 ? found : { ...found, paths: alone('unused') };
+    }
+    return { paths: alone(candidates.length > 0 ? 'unreadable' : 'unused'), portsLeft: 0 };
   },
 });
 

@@ -40,7 +40,7 @@ function PrefixGauge({ usage }: { usage: PrefixUsage }) {
     }
   }
 
-  return <Gauge label={t('pictures.prefix.title')} percent={usage.percent} {...words()} />;
+  return <Gauge label={t('pictures.prefix.addressesUsed')} percent={usage.percent} {...words()} />;
 }
 
 export function PrefixSection({ picture }: { picture: PrefixPicture }) {

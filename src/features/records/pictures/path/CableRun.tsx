@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { unusualStatus } from '../../../../netbox/pictures/pathStages';
-import type { PathCable } from '../../../../netbox/pictures/pathSteps';
+import { unusualStatus, type StagedCable } from '../../../../netbox/pictures/pathStages';
 import { typeLabel } from '../../../../netbox/records/labels';
 import { isSameRecord, type RecordRef } from '../../../../netbox/records/model';
 import { dotted } from '../../../../shared/format';
@@ -15,7 +14,7 @@ const PLUG = { width: 14, height: 7, radius: 3 };
 
 interface CableRunProps {
   /** Several run side by side. None is a link that NetBox makes without a cable. */
-  cables: PathCable[];
+  cables: StagedCable[];
   subject: RecordRef;
   /** Whether it is plugged straight into the stop above, and the one below. */
   plugs: { top: boolean; bottom: boolean };
@@ -35,24 +34,23 @@ export function CableRun({ cables, subject, plugs }: CableRunProps) {
   }
   return (
     <View>
-      {cables.map((cable, index) => {
-        const { link, look } = cable;
+      {cables.map(cable => {
+        const { link, look, joins } = cable;
         const status = unusualStatus(cable);
         const facts = dotted(
           isSameRecord(link, subject) && t('pictures.path.thisCable'),
-          cables.length > 1 && t('pictures.path.parallel', { nth: index + 1, of: cables.length }),
           look?.summary,
         );
         const kind = typeLabel(link.type, 'one');
         return (
           <Tappable
             key={link.id}
-            aria-label={spoken(link.display, kind, status?.label, facts)}
+            aria-label={spoken(link.display, kind, status?.label, facts, joins)}
             feedback="fade"
-            style={styles.cable}
+            style={[styles.cable, !!joins && styles.bundled]}
             {...toRecord(link)}
           >
-            <Strand cable={cable} shape="straight" />
+            <Strand cable={cable} shape={joins ? 'branch' : 'straight'} isBundled={!!joins} />
             <View style={styles.firstLine}>
               <Text variant="monoStrong" tone="accent" style={styles.label}>
                 {link.display}
@@ -62,6 +60,7 @@ export function CableRun({ cables, subject, plugs }: CableRunProps) {
             <Text variant="caption" tone="muted">
               {facts || kind}
             </Text>
+            {joins && <Text variant="caption">{joins}</Text>}
           </Tappable>
         );
       })}
@@ -74,6 +73,7 @@ export function CableRun({ cables, subject, plugs }: CableRunProps) {
 const useStyles = makeStyles(theme => ({
   noCable: { height: space.xl },
   cable: { paddingVertical: space.md, paddingLeft: TRACK },
+  bundled: { paddingVertical: space.sm, paddingLeft: TRACK + space.sm },
   firstLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
   label: { flexShrink: 1, maxWidth: '100%' },
   plug: {

@@ -12,8 +12,7 @@ import { PathNote } from './PathNote';
 import { StopCard } from './StopCard';
 import { Strand, TRACK } from './Strand';
 
-const cableIn = (stage: Stage | undefined) =>
-  stage && 'cables' in stage ? stage.cables[0] : undefined;
+const cablesIn = (stage: Stage | undefined) => (stage && 'cables' in stage ? stage.cables : []);
 
 const isBreakout = (stage: Stage | undefined) =>
   stage !== undefined && 'stops' in stage && stage.stops.length > 1;
@@ -27,6 +26,7 @@ interface StopsProps {
 
 /** One stop, or the branches of a breakout hanging off their cable. */
 function Stops({ stops, subject, above, below }: StopsProps) {
+  const cables = cablesIn(above ?? below);
   function shapeAt(index: number) {
     if (index === 0 && !above) return 'firstBranch';
     return index === stops.length - 1 && !below ? 'lastBranch' : 'branch';
@@ -34,9 +34,10 @@ function Stops({ stops, subject, above, below }: StopsProps) {
   return stops.map((stop, index) => {
     const key = pathOf(stop[0].link);
     if (stops.length === 1) return <StopCard key={key} stop={stop} subject={subject} />;
+    const cable = cables.find(({ link }) => link.id === stop[0].cableId) ?? cables[0];
     return (
       <View key={key} style={styles.branch}>
-        <Strand cable={cableIn(above) ?? cableIn(below)} shape={shapeAt(index)} />
+        <Strand cable={cable} shape={shapeAt(index)} isBundled={cables.length > 1} />
         <StopCard stop={stop} subject={subject} />
       </View>
     );

@@ -103,7 +103,7 @@ const useStyles = makeStyles(theme => ({
   },
   words: { flexShrink: 1 },
   // It takes all the spare width, so that the cards of a path line up.
-  ports: { flexGrow: 100, minWidth: '45%', maxWidth: '100%', gap: EDGE },
+  ports: { flexGrow: 100, maxWidth: '100%', gap: EDGE },
   port: {
     flexGrow: 1,
     justifyContent: 'center',

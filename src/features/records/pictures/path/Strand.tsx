@@ -9,6 +9,7 @@ export const TRACK = 40;
 const MIDDLE = TRACK / 2;
 const CORE = 4;
 const DASHES = [7, 4];
+const DOTS = [1, 5];
 
 const upright = (y1: string, y2: string) => ({ x1: MIDDLE, x2: MIDDLE, y1, y2 });
 const arm = { x1: MIDDLE, x2: TRACK, y1: '50%', y2: '50%' };
@@ -24,32 +25,31 @@ interface StrandProps {
   /** Without one it is a thin dotted line: a link that is no cable. */
   cable: PathCable | undefined;
   shape: keyof typeof SHAPES;
+  /** It is one of several cables in a bundle, so only its own arm shows its colour and status. */
+  isBundled?: boolean;
 }
 
 /** A piece of cable down the left of its parent: in its colour, and dashed unless connected. */
-export function Strand({ cable, shape }: StrandProps) {
-  const theme = useTheme();
-  const isDashed = cable !== undefined && unusualStatus(cable) !== undefined;
-  const dashes = isDashed ? DASHES : undefined;
+export function Strand({ cable, shape, isBundled }: StrandProps) {
+  const { outline } = useTheme();
+  const pieces = SHAPES[shape].map(line => {
+    const own = isBundled && line !== arm ? undefined : cable;
+    const isDashed = own !== undefined && unusualStatus(own) !== undefined;
+    return {
+      ...line,
+      stroke: own?.look?.color ?? outline,
+      ...(isDashed ? { strokeDasharray: DASHES } : { strokeLinecap: 'round' as const }),
+    };
+  });
   // A wider stroke beneath outlines it, so that white and black cables show in both themes.
-  const strokes = cable
-    ? [
-        { stroke: theme.outline, strokeWidth: CORE + 2, strokeDasharray: dashes },
-        { stroke: cable.look?.color ?? theme.outline, strokeWidth: CORE, strokeDasharray: dashes },
-      ]
-    : [{ stroke: theme.outline, strokeWidth: 2, strokeDasharray: [1, 5] }];
+  const layers = cable
+    ? [{ stroke: outline, strokeWidth: CORE + 2 }, { strokeWidth: CORE }]
+    : [{ strokeWidth: CORE / 2, strokeDasharray: DOTS }];
   return (
     <View aria-hidden style={styles.track}>
       <Svg width={TRACK} height="100%">
-        {strokes.flatMap((stroke, layer) =>
-          SHAPES[shape].map((line, part) => (
-            <Line
-              key={`${layer}.${part}`}
-              {...line}
-              {...stroke}
-              strokeLinecap={isDashed ? 'butt' : 'round'}
-            />
-          )),
+        {layers.flatMap((layer, depth) =>
+          pieces.map((piece, part) => <Line key={`${depth}.${part}`} {...piece} {...layer} />),
         )}
       </Svg>
     </View>

@@ -10,14 +10,13 @@ import { SlotView } from './SlotView';
 import { RING, Spotlight } from './Spotlight';
 
 const BOTH_FACES_WIDTH = 600;
-/** The ring stands clear of the device, so that it shows against any role's colour. */
-const CLEARANCE = RING + 2;
 
+/** The ring stands clear of a device's sides, and close to its edges to spare a neighbour's name. */
 const around = ({ top, height }: Band) => ({
-  top: top - CLEARANCE,
-  height: height + 2 * CLEARANCE,
-  left: -CLEARANCE,
-  right: -CLEARANCE,
+  top: top - RING / 2,
+  height: height + RING,
+  left: -2 * RING,
+  right: -2 * RING,
 });
 
 interface ElevationProps {

@@ -31,19 +31,24 @@ export function Faceplate({ device, height, isFullDepth, mountedElsewhere }: Fac
   const edge = device.color ?? theme.outline;
   const ink = { color: fill ? readableOn(fill) : theme.ink };
   const hue = theme.hues[device.statusHue];
-  const depth = !isFullDepth && t('pictures.rack.halfDepth');
+  const depth = isFullDepth ? mountedElsewhere : t('pictures.rack.halfDepth');
   const isThin = room < ONE_LINE;
   const isTall = room >= TWO_LINES;
 
   // Only a status that is news stands out, and with large text only that has room beside a name.
   const isNews = device.statusValue !== 'active';
   const isStatusBeside = !isLargeText || (!isTall && isNews);
+  const isStatusBeneath = isLargeText && isTall;
   const badge = [styles.badge, { color: hue.ink, backgroundColor: hue.wash }];
   const status = device.statusLabel && (
     <Text
       variant="label"
       numberOfLines={1}
-      style={[styles.status, isNews ? badge : [styles.quiet, ink], isThin && styles.thin]}
+      style={[
+        isStatusBeneath ? styles.beneath : styles.beside,
+        isNews ? badge : [styles.quiet, ink],
+        isThin && styles.thin,
+      ]}
     >
       {device.statusLabel}
     </Text>
@@ -75,13 +80,11 @@ export function Faceplate({ device, height, isFullDepth, mountedElsewhere }: Fac
         </View>
         {isStatusBeside && status}
       </View>
-      {isTall && (
-        <View style={styles.line}>
-          {!isStatusBeside && status}
-          <Text variant="label" numberOfLines={1} style={[styles.quiet, styles.facts, ink]}>
-            {dotted(device.subtitle, depth, mountedElsewhere)}
-          </Text>
-        </View>
+      {isStatusBeneath && status}
+      {isTall && !isStatusBeneath && (
+        <Text variant="label" numberOfLines={1} style={[styles.quiet, ink]}>
+          {dotted(device.subtitle, depth)}
+        </Text>
       )}
     </View>
   );
@@ -103,8 +106,8 @@ const useStyles = makeStyles(theme => ({
   },
   name: { maxWidth: '100%' },
   quiet: { fontFamily: typography.caption.fontFamily },
-  facts: { flex: 1 },
-  status: { flexShrink: 0, maxWidth: '55%' },
+  beside: { flexShrink: 0, maxWidth: '55%' },
+  beneath: { alignSelf: 'flex-start', maxWidth: '100%' },
   badge: { overflow: 'hidden', paddingHorizontal: space.xs, borderRadius: plate.borderRadius },
   thin: { lineHeight: typography.label.fontSize + 1 },
 }));

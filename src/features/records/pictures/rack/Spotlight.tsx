@@ -39,5 +39,5 @@ export function Spotlight({ frame, onPlaced }: SpotlightProps) {
 
 const useStyles = makeStyles(theme => ({
   place: { position: 'absolute', pointerEvents: 'none' },
-  ring: { borderWidth: RING, borderRadius: radius.md, borderColor: theme.ink },
+  ring: { borderWidth: RING, borderRadius: radius.sm, borderColor: theme.ink },
 }));
