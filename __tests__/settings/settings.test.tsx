@@ -30,6 +30,7 @@ test('the chosen appearance outlasts a restart', async () => {
   await tap('Dark', 'radio');
   restart(phone);
   expect(await see('Devices')).toHaveStyle({ color: themes.dark.ink });
+  expect(phone.setColorScheme.mock.calls).toEqual([['dark'], ['dark']]);
 });
 
 test('Clear cache asks first, and keeps the profile and the purchase', async () => {

@@ -66,6 +66,7 @@ export async function newPhone() {
     billing: createLocalBilling({ storage: memoryStore(), clock, connectivity }),
     transport: nodeTransport(agent),
     imageFiles: memoryImageFiles(agent),
+    setColorScheme: jest.fn(),
     clipboard: { read: async () => clipboard.getState(), write: clipboard.setState },
   };
 }

@@ -47,7 +47,7 @@ export async function openRecord(phone, record) {
 /** The part of the screen under a heading, once it has loaded. */
 export async function section(title) {
   await waitFor(() =>
-    expect(within(screen.getByLabelText(title)).queryByLabelText('Loading')).toBeFalsy(),
+    expect(within(screen.getByLabelText(title)).queryAllByLabelText('Loading').length).toBe(0),
   );
   return within(screen.getByLabelText(title));
 }

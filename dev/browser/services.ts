@@ -45,6 +45,9 @@ export function previewServices() {
     secrets: openStorage('preview-keychain'),
     transport,
     imageFiles,
+    setColorScheme(choice) {
+      document.documentElement.style.colorScheme = choice === 'system' ? '' : choice;
+    },
     clipboard: {
       read: () => navigator.clipboard.readText(),
       write: text => void navigator.clipboard.writeText(text).catch(console.warn),

@@ -2,7 +2,7 @@ import type { Agent } from 'node:https';
 import { createClient, type Credentials } from '../../src/netbox/client';
 import { identify } from '../../src/netbox/connection/identity';
 import type { Api } from '../../src/netbox/resource';
-import type { KeyValueStore, Services } from '../../src/shared/services';
+import type { KeyValueStore, WorkspaceServices } from '../../src/shared/services';
 import type { ImageFiles } from '../../src/shared/services/imageFiles';
 import type { HttpTransport } from '../../src/shared/services/transport';
 import { openWorkspace } from '../../src/workspace/workspace';
@@ -48,7 +48,7 @@ export async function connectPhone(
     remove: async () => undefined,
     keys: async () => [],
   };
-  const services: Omit<Services, 'billing' | 'secrets' | 'clipboard'> = {
+  const services: WorkspaceServices = {
     storage,
     imageFiles: passingImages(agent),
     clock: createMovableClock(),
@@ -62,7 +62,7 @@ export async function connectPhone(
 
   const identity = await identify(createClient(credentials, services), {});
   const connection = { ...credentials, ...identity, profileId: 'check', scope: 'check' };
-  const workspace = openWorkspace(services as Services, connection);
+  const workspace = openWorkspace(services, connection);
   const { client, queryClient, optionsFor } = workspace;
   const api: Api = {
     get: client.get,

@@ -12,7 +12,7 @@ export type Runtime = ReturnType<typeof createRuntime>;
 export function createRuntime(services: Services) {
   const access = createAccess(services);
   const profiles = createProfiles(services);
-  const appearance = createAppearance(services.storage);
+  const appearance = createAppearance(services);
   const current = createStore<{ workspace: Workspace | null }>(() => ({ workspace: null }));
   const inTurn = oneAtATime();
 

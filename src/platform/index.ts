@@ -1,5 +1,6 @@
 import 'react-native-get-random-values';
 import Clipboard from '@react-native-clipboard/clipboard';
+import { Appearance } from 'react-native';
 import type { Services } from '../shared/services';
 import { clock } from './clock';
 import { watchConnectivity } from './connectivity';
@@ -17,4 +18,5 @@ export const phoneServices = (): Omit<Services, 'billing'> => ({
   connectivity: watchConnectivity(),
   clipboard: { read: () => Clipboard.getString(), write: text => Clipboard.setString(text) },
   clock,
+  setColorScheme: choice => Appearance.setColorScheme(choice === 'system' ? 'unspecified' : choice),
 });

@@ -1,7 +1,7 @@
 import { str as checksumOf } from 'crc-32';
 import { z } from 'zod';
 import { bestEffort, oneAtATime } from '../shared/promises';
-import type { KeyValueStore, Services } from '../shared/services';
+import type { KeyValueStore, WorkspaceServices } from '../shared/services';
 import { createLedger } from './ledger';
 
 /** Raise it when the shape of any resource's value changes: older entries are then misses. */
@@ -34,7 +34,7 @@ export const removeCachesExcept = (storage: KeyValueStore, scope: string | undef
   removeKeys(storage, key => key.startsWith(ROOT) && !key.startsWith(`${ROOT}${scope}/`));
 
 /** Parsed answers on the device, one stored value each. Only `clear` ever rejects. */
-export function createDiskCache(services: Services, scope: string, profileId: string) {
+export function createDiskCache(services: WorkspaceServices, scope: string, profileId: string) {
   const { storage } = services;
   const home = `${ROOT}${scope}/`;
   const entries = `${home}entry/`;

@@ -1,7 +1,7 @@
 import type { Client } from '../netbox/client';
 import { failedWith, Failure } from '../netbox/failure';
 import { bestEffort } from '../shared/promises';
-import type { Services } from '../shared/services';
+import type { WorkspaceServices } from '../shared/services';
 import type { ImageDownload } from '../shared/services/imageFiles';
 import { createLedger } from './ledger';
 
@@ -33,7 +33,7 @@ interface Load {
 
 /** The profile's downloaded images. */
 export function createImageStore(
-  services: Services,
+  services: WorkspaceServices,
   client: Client,
   { scope, ledgerKey }: { scope: string; ledgerKey: string },
 ) {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { bestEffort, oneAtATime } from '../shared/promises';
-import type { Services } from '../shared/services';
+import type { WorkspaceServices } from '../shared/services';
 import { storedDocument } from '../shared/storedDocument';
 
 /** Bookkeeping waits this long, so that it never stands between a tap and its screen. */
@@ -17,7 +17,7 @@ interface Holdings {
 }
 
 /** Holds a store to its size limit by evicting what was least recently used. */
-export function createLedger({ storage, clock }: Services, holdings: Holdings) {
+export function createLedger({ storage, clock }: WorkspaceServices, holdings: Holdings) {
   const schema = z.array(z.tuple([z.string(), z.number()]));
   const stored = storedDocument(storage, { key: holdings.key, version: 1, schema });
   const inTurn = oneAtATime();

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand';
 import { failedWith, type Failure } from '../netbox/failure';
-import type { Services } from '../shared/services';
+import type { WorkspaceServices } from '../shared/services';
 
 const PROBE_DELAYS_MS = [2000, 3000, 5000, 5000, 10_000];
 const LONGEST_DELAY_MS = 20_000;
@@ -11,6 +11,7 @@ const isSilence = (error: unknown) =>
     'offline',
     'unreachable',
     'certificate',
+    'plainHttp',
     'timeout',
     'redirect',
     'notApi',
@@ -27,7 +28,10 @@ interface Handlers {
  * Whether NetBox can be reached. One failed call proves nothing, since that call may be the
  * trouble, so it starts a probe, which repeats until the server answers.
  */
-export function watchReachability({ connectivity, clock }: Services, { probe, onBack }: Handlers) {
+export function watchReachability(
+  { connectivity, clock }: WorkspaceServices,
+  { probe, onBack }: Handlers,
+) {
   const store = createStore(() => ({ reachable: connectivity.isOnline() }));
   let probing = false;
   let stopTimer: (() => void) | undefined;

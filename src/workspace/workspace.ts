@@ -1,7 +1,7 @@
 import { createClient, type Credentials } from '../netbox/client';
 import { onForeground } from '../shared/onForeground';
 import { requiredContext } from '../shared/requiredContext';
-import type { Services } from '../shared/services';
+import type { WorkspaceServices } from '../shared/services';
 import { createDiskCache, removeCachesExcept } from './diskCache';
 import { createImageStore } from './imageStore';
 import { createQueries } from './queries';
@@ -18,7 +18,7 @@ export interface Connection extends Credentials {
 export type Workspace = ReturnType<typeof openWorkspace>;
 
 /** All that the app holds of one server. Switching to another throws it away whole. */
-export function openWorkspace(services: Services, connection: Connection) {
+export function openWorkspace(services: WorkspaceServices, connection: Connection) {
   const { profileId, userId, scope, baseUrl } = connection;
   const client = createClient(connection, services, failure => reachability.report(failure));
   const disk = createDiskCache(services, scope, profileId);
@@ -59,7 +59,10 @@ export function openWorkspace(services: Services, connection: Connection) {
 }
 
 /** Removes the caches and images of every workspace but the one named. */
-export async function discardWorkspacesExcept(services: Services, scope: string | undefined) {
+export async function discardWorkspacesExcept(
+  services: WorkspaceServices,
+  scope: string | undefined,
+) {
   const { storage, imageFiles } = services;
   const removeImages = async () => {
     const others = (await imageFiles.folders()).filter(folder => folder !== scope);

@@ -41,7 +41,7 @@ export const legal = {
       },
       {
         heading: 'On this phone',
-        body: 'Tokens are kept in the secure store. Your servers’ names and addresses, and the records and images that you have opened, are kept in the app’s own storage. None of it goes into backups. Settings can remove all of it.',
+        body: 'Tokens are kept in the secure store. Your servers’ names and addresses, and the records and images that you have opened, are kept in the app’s own storage. Those stay out of backups, and a token cannot be restored to another phone. Settings can remove all of it.',
       },
       {
         heading: 'The store',

@@ -37,6 +37,14 @@ export interface Services {
   connectivity: Connectivity;
   clipboard: Clipboard;
   clock: Clock;
+  /** Has the system's own bars and dialogs follow the user's choice. */
+  setColorScheme(choice: 'system' | 'light' | 'dark'): void;
 }
+
+/** All that the code which handles a server's data may touch. Billing is not among it. */
+export type WorkspaceServices = Pick<
+  Services,
+  'storage' | 'transport' | 'imageFiles' | 'connectivity' | 'clock'
+>;
 
 export const [ServicesContext, useServices] = requiredContext<Services>('Services');

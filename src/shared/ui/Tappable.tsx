@@ -7,11 +7,15 @@ export interface TappableProps extends Omit<PressableProps, 'style'> {
   feedback?: 'ground' | 'fade';
 }
 
+/** React Native reports a press at once. react-native-web waits 50 ms unless it is told not to. */
+const AT_ONCE = { delayPressIn: 0 };
+
 /** Anything that can be tapped: big enough for a thumb, and it shows that it is pressed. */
 export function Tappable({ style, feedback = 'ground', role = 'button', ...rest }: TappableProps) {
   const styles = useStyles();
   return (
     <Pressable
+      {...AT_ONCE}
       {...rest}
       role={role}
       style={({ pressed }) => [

@@ -8,10 +8,11 @@ export interface TextProps extends NativeTextProps {
 
 export function Text({ variant = 'body', tone = 'ink', style, ...rest }: TextProps) {
   const tones = useTones();
-  return <NativeText {...rest} style={[variants[variant], tones[tone], style]} />;
+  return <NativeText {...rest} style={[styles.text, styles[variant], tones[tone], style]} />;
 }
 
-const variants = StyleSheet.create(typography);
+// Without a least width of 0, a browser will not break a long word that stands in a row.
+const styles = StyleSheet.create({ ...typography, text: { minWidth: 0 } });
 
 const useTones = makeStyles(theme => ({
   ink: { color: theme.ink },

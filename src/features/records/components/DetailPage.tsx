@@ -33,6 +33,8 @@ export const DetailPage = memo(function DetailPage(props: DetailPageProps) {
 
   return (
     <GrowingPage
+      // A highlight scrolls to the picture, however far down that is.
+      eager={highlight ? 2 : 1}
       refreshControl={usePullToRefresh()}
       onScroll={event => onNameHidden(event.nativeEvent.contentOffset.y > NAME_HEIGHT)}
     >

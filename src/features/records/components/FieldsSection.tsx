@@ -47,7 +47,7 @@ export const FieldsSection = memo(function FieldsSection({ title, fields }: Fiel
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   label: { paddingLeft: space.lg, paddingTop: space.md },
-  beside: { width: '35%', paddingBottom: space.md },
+  beside: { width: '35%', minWidth: 112, paddingBottom: space.md },
   above: { marginBottom: -space.sm },
   value: { flex: 1 },
 });

@@ -12,11 +12,16 @@ const [RevealContext, useReveal] = requiredContext<Reveal>('GrowingPage');
 /** Gives the function that scrolls the page to a point some way down one of its views. */
 export { useReveal };
 
-/** A page that draws its first child at once and the others as they come near. */
-export function GrowingPage({ children, onScroll, ...page }: PageProps) {
+interface GrowingPageProps extends PageProps {
+  /** How many children to draw at once. */
+  eager: number;
+}
+
+/** A page that draws its children as they come near, so that those far below load nothing. */
+export function GrowingPage({ eager, children, onScroll, ...page }: GrowingPageProps) {
   const { height } = useWindowDimensions();
   const blocks = Children.toArray(children);
-  const [mounted, setMounted] = useState(1);
+  const [mounted, setMounted] = useState(eager);
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const measures = useRef({ scrolled: 0, end: 0 });
