@@ -34,7 +34,8 @@ test('Acceptance check 8: Bookmark round trip', async ({ page, context, user, ne
   await expect.poll(onServer).toEqual([['dcim.device', device.id]]);
 
   await user.tab('Bookmarks').click();
-  const { y } = await user.section('Devices').getByText(device.name).boundingBox();
+  await expect(user.section('Devices')).toBeVisible();
+  const { y } = await user.text(device.name).boundingBox();
   const touch = await context.newCDPSession(page);
   await touch.send('Input.dispatchTouchEvent', {
     type: 'touchStart',

@@ -142,3 +142,15 @@ test('a choice from one of NetBox’s own lists is looked up by itself', async (
   );
   expect(await see('Gold')).toBeOnTheScreen();
 });
+
+test('a hidden field that is newer than the loaded definitions stays hidden', async () => {
+  const { phone, netbox } = await connected();
+  const old = { name: 'contract', type: 'text', value: 'C-9' };
+  await openRecord(phone, vlanWith(netbox, [old]));
+  await see('C-9');
+
+  netbox.behaviour.fault = { kind: 'hang', match: '/custom-fields/' };
+  await openRecord(phone, vlanWith(netbox, [{ ...old, value: 'C-10' }, HIDDEN]));
+  await see('C-10');
+  expect(screen.queryByText(HIDDEN.value)).toBeNull();
+});

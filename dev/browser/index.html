@@ -5,7 +5,7 @@
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <meta name="referrer" content="no-referrer" />
     <title>Rackpocket</title>
-    <link rel="icon" href="/logo.svg" />
+    <link rel="icon" href="data:," />
     <link rel="stylesheet" href="./preview.css" />
   </head>
   <body>

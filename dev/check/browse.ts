@@ -43,8 +43,8 @@ export type OpenDetail = Awaited<ReturnType<typeof openDetail>>;
 export async function openDetail(api: Api, ref: RecordRef) {
   const detail = await api.read(recordDetail(ref));
   const crumbs = await api.read(hierarchy(detail));
-  const labelled = definitionsFor(detail.customFields, await api.read(customFieldDefinitions));
-  const definitions = await api.read(labelled ?? customFieldDefinitions);
+  const own = definitionsFor(detail.customFields, await api.read(customFieldDefinitions));
+  const definitions = await api.read(own);
   const custom = customFieldGroups(detail.customFields, definitions);
   const images = (kindOf(ref.type).hasImages && (await ifReadable(api.read(imagesOf(ref))))) || [];
 

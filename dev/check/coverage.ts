@@ -36,7 +36,7 @@ export async function checkCoverage(api: Api, data: Dataset) {
       .filter(key => isDeepStrictEqual(textsWithout(key), shown) && !isRepeat(key));
     const lostCustom = filledKeys(json.custom_fields).filter(key => {
       const alone = customFieldGroups({ [key]: detail.customFields[key] }, definitions);
-      const isHidden = definitions.find(definition => definition.name === key)?.hidden;
+      const isHidden = definitions?.find(definition => definition.name === key)?.hidden;
       return !isHidden && !alone[0]?.fields.length;
     });
     return [...lost, ...lostCustom].map(key => `${key} is not shown`);

@@ -35,7 +35,7 @@ export function Gate({ runtime, linking }: GateProps) {
 
   if (!verdict || profiles === 'loading' || !themeKnown) {
     return (
-      <View role="progressbar" aria-label={t('common.loading')} style={styles.launch}>
+      <View role="progressbar" aria-label={t('common.loading')} accessible style={styles.launch}>
         <Logo size={96} />
       </View>
     );

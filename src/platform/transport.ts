@@ -14,6 +14,7 @@ export const transport: HttpTransport = async ({ headers, body, onProgress, ...r
       transformResponse: [],
       validateStatus: null,
       withCredentials: false,
+      withXSRFToken: false,
       // Android does not count the bytes of a text answer, so the text so far stands in for them.
       onDownloadProgress: ({ event }) => onProgress(event.target.responseText.length),
     })

@@ -33,7 +33,7 @@ export const failures = {
   unreachable: {
     title: 'No answer from the server',
     advice:
-      'Does it need a VPN? Check the address, and that this phone trusts the server’s certificate.',
+      'Does it need a VPN? Check the address, that this phone trusts the server’s certificate, and that the app may use the local network.',
   },
   timeout: {
     title: 'The server took too long',

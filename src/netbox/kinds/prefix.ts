@@ -3,6 +3,8 @@ import type { Source } from '../records/source';
 import { contacts, IPAM_HUES, journal, routingTable, searchByAddress, vrfOrGlobal } from './common';
 import type { Kind, RelationSpec } from './kind';
 
+const isContainer = (source: Source) => source.choice('status')?.value === 'container';
+
 function factsOf(source: Source): Extract<Picture, { of: 'prefix' }> | undefined {
   const cidr = source.text('prefix');
   if (!cidr) return undefined;
@@ -10,7 +12,7 @@ function factsOf(source: Source): Extract<Picture, { of: 'prefix' }> | undefined
     of: 'prefix',
     prefix: cidr,
     vrfId: source.link('vrf')?.id ?? null,
-    isContainer: source.choice('status')?.value === 'container',
+    isContainer: isContainer(source),
     isPool: source.flag('is_pool') ?? false,
     markedUtilized: source.flag('mark_utilized') ?? false,
     childCount: source.number('children') ?? 0,
@@ -26,6 +28,12 @@ const inside =
     const spansVrfs = facts.isContainer && facts.vrfId === null;
     return { [filter]: facts.prefix, ...(!spansVrfs && { vrf_id: facts.vrfId ?? 'null' }) };
   };
+
+const children: RelationSpec = {
+  type: 'ipam/prefixes',
+  by: inside('within'),
+  title: 'child_prefixes',
+};
 
 export const prefix: Kind = {
   type: 'ipam/prefixes',
@@ -47,7 +55,8 @@ export const prefix: Kind = {
     { title: 'details', fields: ['family', 'is_pool', 'mark_utilized', 'tenant', 'owner'] },
   ],
   relations: [
-    { type: 'ipam/prefixes', by: inside('within'), title: 'child_prefixes', rank: 'lead' },
+    { ...children, rank: 'lead', unless: source => !isContainer(source) },
+    { ...children, rank: 'rare', unless: isContainer },
     { type: 'ipam/ip-addresses', by: inside('parent'), rank: 'lead' },
     { type: 'ipam/ip-ranges', by: inside('parent'), rank: 'rare' },
     contacts,

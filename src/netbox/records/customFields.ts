@@ -13,7 +13,7 @@ const DEFAULT_WEIGHT = 100;
 const choicePairs = z.array(z.tuple([z.coerce.string(), z.string()])).catch([]);
 type Choices = z.infer<typeof choicePairs>;
 
-export interface Definition {
+interface Definition {
   name: string;
   label: string;
   type?: string;
@@ -25,8 +25,10 @@ export interface Definition {
   longChoiceSet?: number;
 }
 
-/** How the admin defined each custom field. Empty where the token may not read that. */
-export const customFieldDefinitions: Resource<Definition[]> = {
+/** How the admin defined each custom field. Null where the token may not read that. */
+type Definitions = Definition[] | null;
+
+export const customFieldDefinitions: Resource<Definitions> = {
   key: 'custom-fields',
   longLived: true,
   async load(api) {
@@ -35,7 +37,8 @@ export const customFieldDefinitions: Resource<Definition[]> = {
       ifReadable(getAll(api, 'extras/custom-fields', { fields })),
       ifReadable(getAll(api, CHOICE_SETS, { fields: 'id,base_choices,extra_choices' })),
     ]);
-    return (definitions ?? []).flatMap(source => {
+    if (!definitions) return null;
+    return definitions.flatMap(source => {
       const name = source.text('name');
       const setId = source.link('choice_set')?.id;
       const set = sets?.find(candidate => candidate.number('id') === setId);
@@ -65,29 +68,41 @@ const longChoices = (setId: number, value: string): Resource<Choices> => ({
     ),
 });
 
-/** The definitions with the labels that one record's values need from long choice sets, if any. */
+/** The values that the definitions know of. A field added since they were loaded may be hidden. */
+export const knownValues = (values: Record<string, unknown>, definitions: Definitions) =>
+  Object.fromEntries(
+    Object.entries(values).filter(([key]) => definitions?.some(({ name }) => name === key) ?? true),
+  );
+
+/** The definitions for one record, where it has a new field or a value from a long choice set. */
 export function definitionsFor(
   values: Record<string, unknown>,
-  definitions: Definition[],
-): Resource<Definition[]> | undefined {
-  const wanted = definitions.flatMap(({ name, longChoiceSet: setId }) =>
+  definitions: Definitions,
+): Resource<Definitions> {
+  const known = knownValues(values, definitions);
+  const added = Object.keys(values).filter(name => !Object.hasOwn(known, name));
+  const wanted = (definitions ?? []).flatMap(({ name, longChoiceSet: setId }) =>
     [values[name]]
       .flat()
       .flatMap(value => (setId && typeof value === 'string' ? { name, setId, value } : [])),
   );
-  if (wanted.length === 0) return undefined;
+  if (added.length + wanted.length === 0) return customFieldDefinitions;
   return {
-    key: `custom-fields:${JSON.stringify(wanted)}`,
-    load: async api =>
-      Promise.all(
-        (await api.read(customFieldDefinitions)).map(async definition => {
-          const lookups = wanted
-            .filter(({ name }) => name === definition.name)
-            .map(({ setId, value }) => api.read(longChoices(setId, value)));
-          const found = (await Promise.all(lookups)).flat();
-          return { ...definition, choices: [...definition.choices, ...found] };
-        }),
-      ),
+    key: `custom-fields:${JSON.stringify([added, wanted])}`,
+    longLived: true,
+    async load(api) {
+      const current = await (added.length > 0
+        ? customFieldDefinitions.load(api)
+        : api.read(customFieldDefinitions));
+      const labelled = current?.map(async definition => {
+        const lookups = wanted
+          .filter(({ name }) => name === definition.name)
+          .map(({ setId, value }) => api.read(longChoices(setId, value)));
+        const found = (await Promise.all(lookups)).flat();
+        return { ...definition, choices: [...definition.choices, ...found] };
+      });
+      return labelled ? Promise.all(labelled) : null;
+    },
   };
 }
 
@@ -122,12 +137,12 @@ function valueByType(json: unknown, { type, choices }: Definition): Value | unde
 /** A record's custom fields in the admin's groups and order. The ungrouped have an empty title. */
 export function customFieldGroups(
   values: Record<string, unknown>,
-  definitions: Definition[],
+  definitions: Definitions,
 ): FieldGroup[] {
   const visible = Object.keys(values)
     .map(
       name =>
-        definitions.find(definition => definition.name === name) ?? {
+        definitions?.find(definition => definition.name === name) ?? {
           name,
           label: tidied(name),
           group: '',

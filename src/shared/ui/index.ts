@@ -3,6 +3,7 @@ export { Button, IconButton } from './Button';
 export { Chip, ColorChip, Swatch } from './Chip';
 export { Icon, type IconName } from './Icon';
 export { Logo } from './Logo';
+export { LongList } from './LongList';
 export { Meter } from './Meter';
 export { Notice } from './Notice';
 export { Hairline, Panel, Section } from './Panel';

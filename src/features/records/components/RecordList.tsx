@@ -1,4 +1,4 @@
-import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import type { ListRenderItem } from '@shopify/flash-list';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,7 +6,7 @@ import { failedWith } from '../../../netbox/failure';
 import { recordCount } from '../../../netbox/records/lists';
 import type { ListQuery, RecordSummary } from '../../../netbox/records/model';
 import { column } from '../../../shared/theme';
-import { Hairline, Notice, Page, PlaceholderRows } from '../../../shared/ui';
+import { Hairline, LongList, Notice, Page, PlaceholderRows } from '../../../shared/ui';
 import { PartFailure, ScreenFailure, usePullToRefresh, useWorkspace } from '../../../workspace';
 import { usePagedRows } from '../hooks/usePagedRows';
 import { RecordRow } from './RecordRow';
@@ -19,9 +19,6 @@ const renderRow: ListRenderItem<RecordSummary> = ({ item }) => (
 );
 
 const keyOf = (record: RecordSummary) => record.url;
-
-/** A row that a refresh adds at the top should show, not wait above the view. */
-const STAY_AT_OFFSET = { disabled: true };
 
 interface RecordListProps {
   query: ListQuery;
@@ -57,13 +54,10 @@ export function RecordList({ query, text, onCount }: RecordListProps) {
         </Page>
       )}
       {rows.length > 0 && (
-        <FlashList
+        <LongList
           data={rows}
           renderItem={renderRow}
           keyExtractor={keyOf}
-          maintainVisibleContentPosition={STAY_AT_OFFSET}
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
           refreshControl={refreshControl}
           onEndReached={loadMore}
           onEndReachedThreshold={1.5}

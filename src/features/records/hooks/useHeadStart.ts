@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { kindOf } from '../../../netbox/kinds';
+import { rackContents } from '../../../netbox/pictures/rack';
 import { customFieldDefinitions } from '../../../netbox/records/customFields';
 import { leadRelations } from '../../../netbox/records/detail';
 import { hierarchy, regionTree } from '../../../netbox/records/hierarchy';
@@ -15,6 +16,7 @@ export function useHeadStart(link: RecordLink) {
     const kind = kindOf(link.type);
     const resources = [
       link.host && hierarchy({ parents: [link.host] }),
+      link.type === 'dcim/racks' && rackContents(link.id),
       kind.hasImages && imagesOf(link),
       ...leadRelations(link).map(relation => listPage(relation, { limit: PREVIEW_ROWS })),
       kind.parents && regionTree,
