@@ -15,7 +15,7 @@ export function destination(source: Source): string | undefined {
   const end =
     endName(source.links('connected_endpoints')) ??
     endName(source.links('link_peers')) ??
-    (source.link('cable') && t('records.looseEnd'));
+    (source.choice('cable_end') && t('records.looseEnd'));
   return end && `→ ${end}`;
 }
 

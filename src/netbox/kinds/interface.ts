@@ -28,7 +28,7 @@ export const deviceInterface: Kind = {
   statusHues: ENABLED_HUES,
   omit: ['tagged_vlans'],
   row: {
-    fields: ['enabled', 'device', 'type', 'cable', 'link_peers', 'connected_endpoints'],
+    fields: ['enabled', 'device', 'type', 'cable_end', 'link_peers', 'connected_endpoints'],
     subtitle: source => [
       source.link('device'),
       destination(source) ?? source.choice('type')?.label,

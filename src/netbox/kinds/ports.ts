@@ -15,7 +15,7 @@ const devicePort = (name: string, role: 'endpoint' | 'passThrough'): Kind => ({
     fields: [
       'device',
       'type',
-      'cable',
+      'cable_end',
       'link_peers',
       ...(role === 'endpoint' ? ['connected_endpoints'] : []),
     ],
@@ -63,7 +63,7 @@ export const ports: Kind[] = [
     type: 'dcim/power-feeds',
     statusHues: { offline: 'gray', active: 'green', planned: 'blue', failed: 'red' },
     row: {
-      fields: ['status', 'power_panel', 'type', 'cable', 'link_peers'],
+      fields: ['status', 'power_panel', 'type', 'cable_end', 'link_peers'],
       subtitle: source => [
         source.link('power_panel'),
         source.choice('type')?.label,
@@ -76,7 +76,7 @@ export const ports: Kind[] = [
     ...cabled,
     type: 'circuits/circuit-terminations',
     row: {
-      fields: ['pp_info', 'cable', 'link_peers'],
+      fields: ['pp_info', 'cable_end', 'link_peers'],
       subtitle: source => [source.text('pp_info'), destination(source)],
     },
     parents: ['circuit'],

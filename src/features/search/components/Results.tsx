@@ -2,23 +2,18 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { failedWith } from '../../../netbox/failure';
 import { typeLabel } from '../../../netbox/records/labels';
-import { listPage, PREVIEW_ROWS, recordCount } from '../../../netbox/records/lists';
 import { Notice, Page, Panel, PlaceholderRows, Section } from '../../../shared/ui';
 import { ScreenFailure, UnloadedSection, useResources, useWorkspace } from '../../../workspace';
 import { RowsSection } from '../../records';
-import { likeliestTypes } from '../likeliestTypes';
+import { matchesIn, typesToSearch } from '../searches';
 
 /** The results for one text. It is mounted anew for the next, which cancels its calls. */
 export function Results({ text }: { text: string }) {
   const { t } = useTranslation();
-  const { failureOf } = useWorkspace();
-  const [types] = useState(() => {
-    const all = likeliestTypes(text);
-    const unlocked = all.filter(type => !failedWith(failureOf(recordCount(type)), 'forbidden'));
-    return unlocked.length > 0 ? unlocked : all;
-  });
+  const workspace = useWorkspace();
+  const [types] = useState(() => typesToSearch(text, workspace));
   const readings = useResources(
-    types.map(type => listPage({ type }, { text, limit: PREVIEW_ROWS })),
+    types.map(type => matchesIn(type, text)),
     { priority: 'now' },
   );
   const groups = types.flatMap((type, index) => {
