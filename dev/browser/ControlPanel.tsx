@@ -77,7 +77,9 @@ function StandInControls({ clipboard }: Pick<PreviewServices, 'clipboard'>) {
     <>
       <h2>Stand-in NetBox</h2>
       <p>
-        <button onClick={() => clipboard.write(standIn.url)}>Copy</button>{' '}
+        <button aria-label="Copy the address" onClick={() => clipboard.write(standIn.url)}>
+          Copy
+        </button>{' '}
         <code>{standIn.url}</code>
       </p>
       <p>
@@ -102,8 +104,8 @@ function StandInControls({ clipboard }: Pick<PreviewServices, 'clipboard'>) {
       </p>
       <h2>Test tokens</h2>
       {Object.entries(LOGINS).map(([name, { token, about }]) => (
-        <p key={name}>
-          <button title={token} onClick={() => clipboard.write(token)}>
+        <p key={name} className="token">
+          <button aria-label={`Copy ${name}`} title={token} onClick={() => clipboard.write(token)}>
             Copy
           </button>{' '}
           <code>{name}</code> {about}

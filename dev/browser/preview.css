@@ -60,7 +60,7 @@ body,
   body {
     width: 390px;
     height: min(844px, 100% - 40px);
-    transform: translateX(-240px);
+    transform: translateX(-265px);
     border-radius: 20px;
     box-shadow: 0 0 0 8px light-dark(#131b1e, #303c41);
   }
@@ -73,7 +73,7 @@ body,
     display: block;
     position: absolute;
     inset: 0 auto 0 440px;
-    width: 430px;
+    width: 480px;
     overflow: auto;
     font: 14px/1.4 IBMPlexSans-Regular;
     color: light-dark(#131b1e, #e9eeef);
@@ -93,6 +93,10 @@ body,
     align-items: center;
     gap: 6px 8px;
     margin: 6px 0;
+  }
+  #panel .token {
+    display: grid;
+    grid-template-columns: auto 110px 1fr;
   }
   #panel code {
     font: 13px IBMPlexMono-Medium;

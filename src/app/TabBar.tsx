@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { column, makeStyles, radius, space, useTheme } from '../shared/theme';
+import { column, makeStyles, mostTextScale, radius, space, useTheme } from '../shared/theme';
 import { Icon, Tappable, Text } from '../shared/ui';
 
 const ICONS = {
@@ -41,7 +41,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               <View style={[styles.icon, selected && styles.selected]}>
                 <Icon name={ICONS[name]} size={24} color={theme[tone]} />
               </View>
-              <Text variant="label" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+              <Text
+                variant="label"
+                tone={tone}
+                numberOfLines={1}
+                maxFontSizeMultiplier={mostTextScale.tab}
+              >
                 {t(`common.tabs.${name}`)}
               </Text>
             </Tappable>

@@ -3,7 +3,7 @@ import { requiredContext } from '../requiredContext';
 import { themes, type Theme } from './tokens';
 
 export * from './tokens';
-export { readableOn } from './readableOn';
+export { groundFor, readableOn } from './readableOn';
 
 export const [ThemeContext, useTheme] = requiredContext<Theme>('Theme');
 

@@ -77,6 +77,9 @@ export const radius = { sm: 6, md: 8, lg: 12 } as const;
 
 export const TOUCH_TARGET = 44;
 
+/** How far these follow the user's text size. Any other text follows it all the way. */
+export const mostTextScale = { tab: 1.2, header: 1.35, title: 1.5 } as const;
+
 /** Centres content and keeps it readable on a tablet. */
 export const column = { width: '100%', maxWidth: 720, alignSelf: 'center' } as const;
 

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useLargeText } from '../hooks/useLargeText';
 import { column, radius, space, useTheme } from '../theme';
 import { Button } from './Button';
 import { Icon } from './Icon';
@@ -28,11 +29,12 @@ interface BannerProps {
 export function Banner({ tone, title, advice, action }: BannerProps) {
   const { hue, icon } = LOOKS[tone];
   const { ink, wash } = useTheme().hues[hue];
+  const largeText = useLargeText();
   useAnnouncement(title);
   return (
     <View style={[styles.banner, { backgroundColor: wash }]}>
-      <View style={styles.message} role="alert" accessible>
-        <Icon name={icon} size={20} color={ink} />
+      <View style={[styles.message, !advice && styles.brief]} role="alert" accessible>
+        {!largeText && <Icon name={icon} size={20} color={ink} />}
         <View style={styles.words}>
           <Text variant="strong" style={{ color: ink }}>
             {title}
@@ -45,10 +47,10 @@ export function Banner({ tone, title, advice, action }: BannerProps) {
   );
 }
 
-/** A banner that stays under a screen's header. */
+/** A banner across the top of a screen, with the page's margins. */
 export function ScreenBanner(props: BannerProps) {
   return (
-    <View style={styles.underHeader}>
+    <View style={styles.margins}>
       <Banner {...props} />
     </View>
   );
@@ -70,6 +72,7 @@ const styles = StyleSheet.create({
     gap: space.sm,
     padding: space.md,
   },
-  underHeader: { ...column, paddingHorizontal: space.md, paddingVertical: space.sm },
+  brief: { flexBasis: 180 },
+  margins: { ...column, paddingHorizontal: space.md, paddingVertical: space.sm },
   words: { flex: 1, gap: 2 },
 });

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
-import { radius, readableOn, space, useTheme, type Hue } from '../theme';
+import { groundFor, radius, readableOn, space, useTheme, type Hue } from '../theme';
 import { Text } from './Text';
 
 /** A status: a dot and its label, in one of the theme's hues. */
@@ -20,9 +20,10 @@ export function Chip({ label, hue }: { label: string; hue: Hue }) {
 
 /** A label on a colour that comes from the data, such as a tag's. */
 export function ColorChip({ label, color }: { label: string; color: string }) {
+  const ground = groundFor(color);
   return (
-    <View style={[styles.chip, { backgroundColor: color }]}>
-      <Text variant="label" style={[styles.label, { color: readableOn(color) }]}>
+    <View style={[styles.chip, { backgroundColor: ground }]}>
+      <Text variant="label" style={[styles.label, { color: readableOn(ground) }]}>
         {label}
       </Text>
     </View>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useLargeText } from '../hooks/useLargeText';
 import { makeStyles, radius, space } from '../theme';
 import type { Action } from './Banner';
 import { Button } from './Button';
@@ -19,12 +20,15 @@ interface NoticeProps {
 /** Stands where content would be: the empty, failed and offline states. */
 export function Notice({ icon, title, advice, action, children }: NoticeProps) {
   const styles = useStyles();
+  const largeText = useLargeText();
   useAnnouncement(title);
   return (
-    <View style={styles.notice}>
-      <View style={styles.badge}>
-        <Icon name={icon} size={28} />
-      </View>
+    <View style={[styles.notice, largeText && styles.tight]}>
+      {!largeText && (
+        <View style={styles.badge}>
+          <Icon name={icon} size={28} />
+        </View>
+      )}
       <View role="status" accessible style={styles.words}>
         <Text variant="heading" style={styles.centred}>
           {title}
@@ -50,6 +54,7 @@ const useStyles = makeStyles(theme => ({
     paddingHorizontal: space.xl,
     paddingVertical: space.xxl,
   },
+  tight: { paddingHorizontal: space.md, paddingVertical: space.lg },
   badge: { padding: space.lg, borderRadius: radius.lg, backgroundColor: theme.inset },
   words: { width: '100%', maxWidth: 360, gap: space.xs },
   centred: { textAlign: 'center' },

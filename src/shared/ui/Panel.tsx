@@ -79,7 +79,7 @@ const useStyles = makeStyles(theme => ({
     marginTop: space.sm,
     paddingLeft: space.xs,
   },
-  heading: { flexDirection: 'row', flexShrink: 1, gap: space.sm },
+  heading: { flexDirection: 'row', flexShrink: 1, gap: space.sm, paddingVertical: space.sm },
   title: { flexShrink: 1 },
-  accessory: { flexDirection: 'row', alignItems: 'center' },
+  accessory: { flexDirection: 'row', alignItems: 'center', marginLeft: 'auto' },
 }));

@@ -3,7 +3,7 @@ import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { column, makeStyles, space } from '../theme';
+import { column, makeStyles, mostTextScale, space } from '../theme';
 import { IconButton } from './Button';
 import { Text } from './Text';
 
@@ -28,7 +28,12 @@ export function Screen({ title, note, back, accessory, children }: ScreenProps) 
           {back && <BackButton />}
           <View style={[styles.titles, !back && styles.rootTitles]}>
             {title ? (
-              <Text variant="heading" role="heading" numberOfLines={1}>
+              <Text
+                variant="heading"
+                role="heading"
+                numberOfLines={1}
+                maxFontSizeMultiplier={mostTextScale.header}
+              >
                 {title}
               </Text>
             ) : null}
@@ -56,17 +61,23 @@ function BackButton() {
 
 export interface PageProps extends ScrollViewProps {
   ref?: Ref<ScrollView>;
+  /** Keeps a notice at the top, where a keyboard does not cover it. */
+  fromTop?: boolean;
 }
 
 /** Scrolling content with the page's margins, clear of the home bar. */
-export function Page({ contentContainerStyle, ...rest }: PageProps) {
+export function Page({ fromTop, contentContainerStyle, ...rest }: PageProps) {
   const styles = useStyles();
   const paddingBottom = useSafeAreaInsets().bottom + space.xl;
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
       {...rest}
-      contentContainerStyle={[styles.page, { paddingBottom }, contentContainerStyle]}
+      contentContainerStyle={[
+        styles.page,
+        { paddingBottom, flexGrow: fromTop ? 0 : 1 },
+        contentContainerStyle,
+      ]}
     />
   );
 }
@@ -89,5 +100,5 @@ const useStyles = makeStyles(theme => ({
   titles: { flex: 1 },
   rootTitles: { paddingLeft: space.md },
   content: { flex: 1 },
-  page: { ...column, flexGrow: 1, paddingHorizontal: space.md },
+  page: { ...column, paddingHorizontal: space.md },
 }));

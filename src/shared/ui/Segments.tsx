@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useLargeText } from '../hooks/useLargeText';
 import { makeStyles, radius, space } from '../theme';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
@@ -13,6 +14,7 @@ interface SegmentsProps<T> {
 /** A choice of one among a few. */
 export function Segments<T>({ label, options, value, onChange }: SegmentsProps<T>) {
   const styles = useStyles();
+  const share = useLargeText() ? styles.fitted : styles.equal;
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map(option => {
@@ -24,7 +26,7 @@ export function Segments<T>({ label, options, value, onChange }: SegmentsProps<T
             aria-checked={chosen}
             feedback="fade"
             onPress={() => onChange(option.value)}
-            style={[styles.segment, chosen && styles.chosen]}
+            style={[styles.segment, share, chosen && styles.chosen]}
           >
             <Text variant="strong" tone={chosen ? 'accent' : 'muted'}>
               {option.label}
@@ -44,13 +46,14 @@ const useStyles = makeStyles(theme => ({
     backgroundColor: theme.inset,
   },
   segment: {
-    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: space.md,
+    paddingHorizontal: space.sm,
     borderWidth: 1,
     borderColor: 'transparent',
     borderRadius: radius.md,
   },
+  equal: { flex: 1 },
+  fitted: { flexGrow: 1, paddingVertical: space.xs },
   chosen: { borderColor: theme.accent, backgroundColor: theme.panel },
 }));

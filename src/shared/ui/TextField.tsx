@@ -62,7 +62,7 @@ export function TextField({ error, note, ...input }: TextFieldProps) {
       <Text variant="strong" aria-hidden>
         {input.label}
       </Text>
-      <Input {...input} invalid={error !== undefined} />
+      <Input {...input} accessibilityHint={error ?? note} invalid={error !== undefined} />
       {error && (
         <Text variant="strong" tone="danger" role="alert">
           {error}
@@ -105,8 +105,9 @@ const useStyles = makeStyles(theme => ({
   field: { gap: space.xs },
   box: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: space.sm,
+    columnGap: space.sm,
     paddingLeft: space.md,
     borderWidth: 1,
     borderColor: theme.outline,
@@ -117,9 +118,11 @@ const useStyles = makeStyles(theme => ({
   invalid: { borderColor: theme.danger, boxShadow: `0 0 0 1px ${theme.danger}` },
   input: {
     flex: 1,
-    minWidth: 0,
+    // Buttons that would leave it less go to a line of their own.
+    minWidth: '40%',
     minHeight: TOUCH_TARGET,
-    padding: 0,
+    paddingHorizontal: 0,
+    paddingVertical: space.sm,
     outlineWidth: 0,
     outlineStyle: 'solid',
     color: theme.ink,
@@ -127,5 +130,5 @@ const useStyles = makeStyles(theme => ({
     fontSize: typography.body.fontSize,
   },
   mono: { fontFamily: typography.mono.fontFamily, fontSize: typography.mono.fontSize },
-  trailing: { flexDirection: 'row' },
+  trailing: { flexDirection: 'row', marginLeft: 'auto' },
 }));

@@ -1,7 +1,6 @@
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useAnnouncement } from '../hooks/useAnnouncement';
 import { requiredContext } from '../requiredContext';
 import { useServices } from '../services';
 import { makeStyles, radius, space } from '../theme';
@@ -20,9 +19,11 @@ export function ToastHost({ children }: { children: ReactNode }) {
   const { clock } = useServices();
   const bottom = useSafeAreaInsets().bottom + ABOVE_TAB_BAR;
   const [toast, setToast] = useState<{ message: string }>();
-  const show = useCallback((message: string) => setToast({ message }), []);
+  const show = useCallback((message: string) => {
+    setToast({ message });
+    AccessibilityInfo.announceForAccessibility(message);
+  }, []);
 
-  useAnnouncement(toast?.message);
   useEffect(
     () => toast && clock.after(readingTime(toast.message), () => setToast(undefined)),
     [clock, toast],

@@ -4,7 +4,7 @@ import { useCallback, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { recentMomentText } from '../../shared/format';
 import { useServices } from '../../shared/services';
-import { useTheme } from '../../shared/theme';
+import { mostTextScale, useTheme } from '../../shared/theme';
 import { Text } from '../../shared/ui';
 import { useReachable } from '../hooks/useReachable';
 import { useWorkspace } from '../workspace';
@@ -27,7 +27,12 @@ export function CachedLabel() {
   );
   if (since === undefined) return null;
   return (
-    <Text variant="label" role="status" style={{ color }}>
+    <Text
+      variant="label"
+      role="status"
+      maxFontSizeMultiplier={mostTextScale.header}
+      style={{ color }}
+    >
       {t('common.cached', { time: recentMomentText(since, clock.now()) })}
     </Text>
   );

@@ -3,11 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { failedWith, type Cause, type Failure } from '../../netbox/failure';
 import { failureText } from '../../netbox/failureText';
+import { useLargeText } from '../../shared/hooks/useLargeText';
 import { space } from '../../shared/theme';
 import {
   Button,
   Icon,
   Notice,
+  Page,
   ScreenBanner,
   Text,
   type Action,
@@ -49,26 +51,34 @@ interface ScreenFailureProps {
 export function ScreenFailure({ reading, children }: ScreenFailureProps) {
   const { t } = useTranslation();
   const action = useRemedy(reading);
+  const largeText = useLargeText();
   const { failure, value } = reading;
   if (!failure) return null;
+  // In large text, the advice would leave no room for what is still shown.
+  if (value !== undefined) return <FailureBanner reading={reading} brief={largeText} />;
 
   const icon = STATE_ICONS[failure.why.kind];
-  if (!icon || value !== undefined) return <FailureBanner reading={reading} />;
   const { title, advice } = failureText(failure.why);
   const unseen = failedWith(failure, 'offline', 'unreachable');
   return (
-    <Notice
-      icon={icon}
-      title={title}
-      advice={unseen ? `${t('failures.notStored')} ${advice}` : advice}
-      action={action}
-    >
-      {children}
-    </Notice>
+    <Page contentContainerStyle={styles.page}>
+      {icon ? (
+        <Notice
+          icon={icon}
+          title={title}
+          advice={unseen ? `${t('failures.notStored')} ${advice}` : advice}
+          action={action}
+        >
+          {children}
+        </Notice>
+      ) : (
+        <FailureBanner reading={reading} />
+      )}
+    </Page>
   );
 }
 
-export function FailureBanner({ reading }: { reading: Trouble }) {
+export function FailureBanner({ reading, brief }: { reading: Trouble; brief?: boolean }) {
   const action = useRemedy(reading);
   const { failure } = reading;
   if (!failure) return null;
@@ -76,7 +86,7 @@ export function FailureBanner({ reading }: { reading: Trouble }) {
   return failedWith(failure, 'offline', 'unreachable') ? (
     <ScreenBanner tone="info" title={title} action={action} />
   ) : (
-    <ScreenBanner tone="danger" title={title} advice={advice} action={action} />
+    <ScreenBanner tone="danger" title={title} advice={brief ? undefined : advice} action={action} />
   );
 }
 
@@ -101,6 +111,7 @@ export function PartFailure({ failure, retry, retrying }: PartFailureProps) {
 }
 
 const styles = StyleSheet.create({
+  page: { paddingHorizontal: 0 },
   part: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,6 +1,6 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type LayoutChangeEvent, type ScrollView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import type { ProductId } from '../../../shared/services/billing';
@@ -16,10 +16,18 @@ import { useStoreTasks } from '../hooks/useStoreTasks';
 export function PaywallScreen() {
   const styles = useStyles();
   const verdict = useStore(useAccess().store, state => state.verdict);
+  const page = useRef<ScrollView>(null);
+  // On a small screen, the answer to a tap on Purchase or Restore can land above the view.
+  const reveal = ({ nativeEvent }: LayoutChangeEvent) =>
+    page.current?.scrollTo({ y: nativeEvent.layout.y - space.md, animated: false });
   return (
     <SafeAreaView edges={['top', 'left', 'right']} style={styles.screen}>
-      <Page contentContainerStyle={styles.page}>
-        {verdict === 'unconfirmed' ? <Reconnect /> : <Offer lapsed={verdict === 'lapsed'} />}
+      <Page ref={page} contentContainerStyle={styles.page}>
+        {verdict === 'unconfirmed' ? (
+          <Reconnect />
+        ) : (
+          <Offer lapsed={verdict === 'lapsed'} onNewsPlaced={reveal} />
+        )}
       </Page>
     </SafeAreaView>
   );
@@ -55,7 +63,12 @@ function Reconnect() {
   );
 }
 
-function Offer({ lapsed }: { lapsed: boolean }) {
+interface OfferProps {
+  lapsed: boolean;
+  onNewsPlaced(event: LayoutChangeEvent): void;
+}
+
+function Offer({ lapsed, onNewsPlaced }: OfferProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const access = useAccess();
@@ -79,7 +92,11 @@ function Offer({ lapsed }: { lapsed: boolean }) {
         <Masthead />
         <Pitch />
       </View>
-      {news && !(storeSilent && news === 'unreachable') && <OutcomeBanner outcome={news} />}
+      {news && !(storeSilent && news === 'unreachable') && (
+        <View key={news} onLayout={onNewsPlaced}>
+          <OutcomeBanner outcome={news} />
+        </View>
+      )}
       {!products && (
         <Panel>
           <PlaceholderRows count={3} />

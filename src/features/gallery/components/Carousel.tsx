@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import type { ImageAttachment } from '../../../netbox/records/images';
+import { useLargeText } from '../../../shared/hooks/useLargeText';
 import { column, makeStyles, space } from '../../../shared/theme';
 import { Text } from '../../../shared/ui';
 import type { Size } from '../geometry';
@@ -25,8 +26,9 @@ export function Carousel({ images, paging, pixels, ...slide }: CarouselProps) {
   const { pager, rowStyle } = usePager(slide.frame, paging);
   const gesture = useViewerGestures(zoom, pager);
   const description = images[index]?.description;
-  // In a low frame the description would cover the notice that stands in for a missing image.
-  const isInTheWay = zoomed || (!pixels && slide.frame.height < slide.frame.width);
+  const isTight = useLargeText() || slide.frame.height < slide.frame.width;
+  // In a tight frame the description would cover the notice that stands in for a missing image.
+  const isInTheWay = zoomed || (!pixels && isTight);
 
   return (
     <GestureDetector gesture={gesture}>

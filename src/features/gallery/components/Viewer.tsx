@@ -2,7 +2,7 @@ import { useCallback, useState } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import type { ImageAttachment } from '../../../netbox/records/images';
 import { useAnnouncement } from '../../../shared/hooks/useAnnouncement';
-import { space } from '../../../shared/theme';
+import { mostTextScale, space } from '../../../shared/theme';
 import { Screen, Text } from '../../../shared/ui';
 import { CachedLabel } from '../../../workspace';
 import type { Size } from '../geometry';
@@ -42,11 +42,16 @@ export function Viewer({ image, ...carousel }: ViewerProps) {
   // The name is shown whole nowhere else, so it may take more lines than a screen's title has.
   const heading = (
     <View style={styles.heading}>
-      <Text variant="heading" role="heading" numberOfLines={3}>
+      <Text
+        variant="heading"
+        role="heading"
+        numberOfLines={3}
+        maxFontSizeMultiplier={mostTextScale.header}
+      >
         {image.name}
       </Text>
       <View style={styles.facts}>
-        <Text variant="caption" tone="muted">
+        <Text variant="caption" tone="muted" maxFontSizeMultiplier={mostTextScale.header}>
           {sizeText(image, picture)}
         </Text>
         <CachedLabel />

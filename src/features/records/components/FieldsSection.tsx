@@ -1,19 +1,30 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { kindOf } from '../../../netbox/kinds';
 import type { Field, FieldGroup } from '../../../netbox/records/model';
 import { useLargeText } from '../../../shared/hooks/useLargeText';
-import { space } from '../../../shared/theme';
+import { column, space } from '../../../shared/theme';
 import { Panel, Section, Text } from '../../../shared/ui';
 import { ValueView } from './ValueView';
 
-/** In characters. What people read out, such as an address, should not break across lines. */
-const ROOM_BESIDE_LABEL = { text: 60, mono: 21 };
+const LABEL = { share: 0.35, leastWidth: 112 };
+/** A value's margins and a link's chevron. */
+const AROUND_VALUE = 52;
+const CHARACTER_WIDTH = 8.7;
+const MOST_LINES_BESIDE = 3;
 
-const overflows = (text: string, mono?: boolean) =>
-  text.length > ROOM_BESIDE_LABEL[mono ? 'mono' : 'text'];
+/** How many characters fit on a line beside a label. */
+function roomBesideLabel(windowWidth: number) {
+  const panel = Math.min(windowWidth, column.maxWidth) - 2 * space.md;
+  return (panel - Math.max(panel * LABEL.share, LABEL.leastWidth) - AROUND_VALUE) / CHARACTER_WIDTH;
+}
 
-function needsFullWidth({ value }: Field) {
+function needsFullWidth({ value }: Field, room: number) {
+  // What people read out, such as an address, should not break across lines, and nor should a word.
+  const overflows = (text: string, mono?: boolean) =>
+    text.length > room * (mono || !text.includes(' ') ? 1 : MOST_LINES_BESIDE);
+
   if (value.as === 'links') {
     return value.links.some(link => overflows(link.display, kindOf(link.type).mono));
   }
@@ -23,11 +34,12 @@ function needsFullWidth({ value }: Field) {
 
 export const FieldsSection = memo(function FieldsSection({ title, fields }: FieldGroup) {
   const largeText = useLargeText();
+  const room = roomBesideLabel(useSafeAreaFrame().width);
   return (
     <Section title={title}>
       <Panel>
         {fields.map((field, index) => {
-          const stacked = largeText || needsFullWidth(field);
+          const stacked = largeText || needsFullWidth(field, room);
           return (
             <View key={index} style={!stacked && styles.row}>
               <Text tone="muted" style={[styles.label, stacked ? styles.above : styles.beside]}>
@@ -47,7 +59,7 @@ export const FieldsSection = memo(function FieldsSection({ title, fields }: Fiel
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   label: { paddingLeft: space.lg, paddingTop: space.md },
-  beside: { width: '35%', minWidth: 112, paddingBottom: space.md },
+  beside: { width: `${LABEL.share * 100}%`, minWidth: LABEL.leastWidth, paddingBottom: space.md },
   above: { marginBottom: -space.sm },
   value: { flex: 1 },
 });

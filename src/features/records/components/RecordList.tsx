@@ -45,7 +45,7 @@ export function RecordList({ query, text, onCount }: RecordListProps) {
       <ScreenFailure reading={viewed} />
       {count === undefined && !viewed.failure && <PlaceholderRows count={8} />}
       {count !== undefined && rows.length === 0 && (
-        <Page refreshControl={refreshControl}>
+        <Page refreshControl={refreshControl} fromTop={text !== ''}>
           <Notice
             icon="search_off"
             title={text ? t('records.noMatches.title', { text }) : t('records.none.title')}

@@ -20,8 +20,10 @@ export function RowsSection({ list, page }: RowsSectionProps) {
       {...useLinks().toList(list)}
     />
   );
+  // A list that asks for one record by its id has nothing to count, and no more to see.
+  const isSingle = page.count === 1 && list.filter?.id !== undefined;
   return (
-    <Section title={list.title} count={page.count} accessory={seeAll}>
+    <Section title={list.title} {...(!isSingle && { count: page.count, accessory: seeAll })}>
       <Panel>
         {page.rows.slice(0, PREVIEW_ROWS).map(record => (
           <RecordRow key={record.url} record={record} />

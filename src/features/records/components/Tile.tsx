@@ -22,7 +22,7 @@ export function Tile({ type, icon, count }: TileProps) {
   return (
     <Tappable style={styles.tile} {...useLinks().toList({ type })}>
       <View style={styles.line}>
-        <Icon name={icon} size={26} color={locked ? theme.muted : theme.accent} />
+        <Icon name={locked ? 'lock' : icon} size={24} color={locked ? theme.muted : theme.accent} />
         <Text variant="strong" style={styles.words}>
           {typeLabel(type, 'many')}
         </Text>
@@ -31,12 +31,14 @@ export function Tile({ type, icon, count }: TileProps) {
         {value !== undefined && <Text variant="title">{numberText(value)}</Text>}
         {value === undefined && !failure && <Placeholder width={48} height={20} />}
         {locked && (
-          <>
-            <Icon name="lock" size={20} />
-            <Text variant="label" tone="muted" style={styles.words}>
-              {t('failures.forbidden.title')}
-            </Text>
-          </>
+          <Text variant="label" tone="muted" style={styles.words}>
+            {t('failures.forbidden.title')}
+          </Text>
+        )}
+        {value === undefined && failure && !locked && (
+          <Text variant="title" tone="muted" aria-hidden>
+            –
+          </Text>
         )}
       </View>
     </Tappable>
@@ -49,6 +51,7 @@ const useStyles = makeStyles(theme => ({
     justifyContent: 'space-between',
     gap: space.sm,
     padding: space.md,
+    paddingRight: space.xs,
     borderWidth: StyleSheet.hairlineWidth,
     borderColor: theme.line,
     borderRadius: radius.lg,

@@ -4,6 +4,9 @@ import { withUnit } from '../../../netbox/records/units';
 import { space, typography } from '../../../shared/theme';
 import { Meter, Placeholder, Text } from '../../../shared/ui';
 
+/** In characters. IPv6 counts are set smaller, so that a number stays on one line. */
+const LONG_AMOUNTS = 32;
+
 /** One decimal, as in NetBox, but rounding never makes something look empty or full. */
 function percentText(percent: number): string {
   const rounded = Number(percent.toFixed(1));
@@ -31,7 +34,11 @@ export function Gauge({ label, percent, amounts, note }: GaugeProps) {
         <>
           <View accessible style={styles.figures}>
             <Text variant="title">{percentText(percent)}</Text>
-            <Text tone="muted" style={styles.amounts}>
+            <Text
+              variant={amounts.length > LONG_AMOUNTS ? 'caption' : 'body'}
+              tone="muted"
+              style={styles.amounts}
+            >
               {amounts}
             </Text>
           </View>

@@ -17,8 +17,8 @@ export function BrowseScreen() {
   const width = useLargeText() ? '100%' : '50%';
   return (
     <Screen title={t('common.tabs.Browse')} note={<CachedLabel />} accessory={<ServerSwitcher />}>
-      <ServerBanner trouble={trouble} />
       <Page refreshControl={usePullToRefresh()} contentContainerStyle={styles.page}>
+        <ServerBanner trouble={trouble} />
         <View style={styles.grid}>
           {MAIN_KINDS.map((kind, index) => (
             <View key={kind.type} style={[styles.cell, { width }]}>
@@ -32,8 +32,15 @@ export function BrowseScreen() {
 }
 
 const styles = StyleSheet.create({
-  page: { paddingTop: space.sm, paddingBottom: space.sm, paddingHorizontal: space.sm },
+  page: { paddingTop: space.xs, paddingBottom: space.sm, paddingHorizontal: 0 },
   // The tiles share the whole height, which brings the lower ones under the thumb.
-  grid: { flexGrow: 1, flexDirection: 'row', flexWrap: 'wrap', alignContent: 'stretch' },
+  grid: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'stretch',
+    paddingTop: space.xs,
+    paddingHorizontal: space.sm,
+  },
   cell: { padding: space.xs },
 });

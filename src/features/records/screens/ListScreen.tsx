@@ -8,7 +8,7 @@ import { fullName } from '../../../netbox/records/model';
 import { visibleText } from '../../../netbox/typedText';
 import { numberText } from '../../../shared/format';
 import { useSettled } from '../../../shared/hooks/useSettled';
-import { column, space } from '../../../shared/theme';
+import { column, mostTextScale, space } from '../../../shared/theme';
 import { Hairline, Screen, SearchBox, Segments, Text } from '../../../shared/ui';
 import { CachedLabel, type ScreenProps } from '../../../workspace';
 import { RecordList } from '../components/RecordList';
@@ -30,7 +30,12 @@ export function ListScreen({ route }: ScreenProps<'List'>) {
       note={<CachedLabel />}
       accessory={
         count !== undefined && (
-          <Text variant="strong" tone="muted" style={styles.count}>
+          <Text
+            variant="strong"
+            tone="muted"
+            maxFontSizeMultiplier={mostTextScale.header}
+            style={styles.count}
+          >
             {numberText(count)}
           </Text>
         )

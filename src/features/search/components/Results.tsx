@@ -34,7 +34,7 @@ export function Results({ text }: { text: string }) {
 
   const searching = groups.some(({ value, failure }) => !value && !failure);
   return (
-    <Page keyboardDismissMode="on-drag">
+    <Page keyboardDismissMode="on-drag" fromTop>
       {worthShowing
         .sort((a, b) => order.indexOf(a.type) - order.indexOf(b.type))
         .map(({ type, ...reading }) => {

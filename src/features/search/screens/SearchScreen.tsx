@@ -33,7 +33,7 @@ export function SearchScreen() {
       {text ? (
         <Results key={text} text={text} />
       ) : (
-        <Page keyboardDismissMode="on-drag" contentContainerStyle={styles.aboveKeyboard}>
+        <Page keyboardDismissMode="on-drag" fromTop>
           <Notice icon="search" {...t('search.prompt', { returnObjects: true })} />
         </Page>
       )}
@@ -43,5 +43,4 @@ export function SearchScreen() {
 
 const styles = StyleSheet.create({
   box: { ...column, paddingHorizontal: space.md, paddingVertical: space.sm },
-  aboveKeyboard: { flexGrow: 0 },
 });

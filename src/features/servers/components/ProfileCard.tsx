@@ -70,8 +70,15 @@ export function ProfileCard({ profile, onSwitch, onEdit, onDelete }: ProfileCard
 
 const styles = StyleSheet.create({
   about: { gap: space.xs },
-  top: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  name: { flex: 1 },
+  top: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+    rowGap: space.xs,
+  },
+  name: { maxWidth: '100%' },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   action: { flexGrow: 1 },
 });

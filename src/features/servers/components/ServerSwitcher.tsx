@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { radius, space, useTheme } from '../../../shared/theme';
+import { mostTextScale, radius, space, useTheme } from '../../../shared/theme';
 import { Icon, Tappable, Text } from '../../../shared/ui';
 import { useStack } from '../../../workspace';
 import { useActiveProfile } from '../profiles';
@@ -17,7 +17,13 @@ export function ServerSwitcher() {
       onPress={() => stack.navigate('Servers')}
       style={styles.switcher}
     >
-      <Text variant="strong" tone="accent" numberOfLines={1} style={styles.name}>
+      <Text
+        variant="strong"
+        tone="accent"
+        numberOfLines={1}
+        maxFontSizeMultiplier={mostTextScale.header}
+        style={styles.name}
+      >
         {profile?.name}
       </Text>
       <Icon name="keyboard_arrow_down" size={20} color={accent} />

@@ -61,6 +61,6 @@ export function TestSteps({ passed, failure }: TestProgress) {
 }
 
 const styles = StyleSheet.create({
-  step: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  finding: { flex: 1, textAlign: 'right' },
+  step: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  finding: { flexGrow: 1, maxWidth: '100%', textAlign: 'right' },
 });

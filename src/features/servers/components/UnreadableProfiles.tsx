@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { space } from '../../../shared/theme';
-import { Button, ConfirmSheet, Notice, useToast } from '../../../shared/ui';
+import { StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { Button, ConfirmSheet, Notice, Page, useToast } from '../../../shared/ui';
 import { useProfiles } from '../profiles';
 
 /** Retry cannot mend a damaged list, so the user may also choose to replace it. */
@@ -12,15 +11,16 @@ export function UnreadableProfiles() {
   const toast = useToast();
   const { load, removeAll } = useProfiles();
   const [asking, setAsking] = useState(false);
-  const paddingBottom = useSafeAreaInsets().bottom + space.lg;
   return (
-    <View style={[styles.screen, { paddingBottom }]}>
-      <Notice
-        icon="error"
-        {...t('common.storageUnreadable', { returnObjects: true })}
-        action={{ label: t('common.retry'), onPress: load }}
-      />
-      <Button variant="plain" label={t('servers.startOver')} onPress={() => setAsking(true)} />
+    <SafeAreaView edges={['top', 'left', 'right']} style={styles.screen}>
+      <Page>
+        <Notice
+          icon="error"
+          {...t('common.storageUnreadable', { returnObjects: true })}
+          action={{ label: t('common.retry'), onPress: load }}
+        />
+        <Button variant="plain" label={t('servers.startOver')} onPress={() => setAsking(true)} />
+      </Page>
       {asking && (
         <ConfirmSheet
           title={t('servers.startOverTitle')}
@@ -30,8 +30,8 @@ export function UnreadableProfiles() {
           onClose={() => setAsking(false)}
         />
       )}
-    </View>
+    </SafeAreaView>
   );
 }
 
-const styles = StyleSheet.create({ screen: { flex: 1, alignItems: 'center' } });
+const styles = StyleSheet.create({ screen: { flex: 1 } });

@@ -1,7 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import app from '../../../../app.json';
+import { space } from '../../../shared/theme';
 import { Page, Panel, Row, Screen, Section, Segments, Text, useToast } from '../../../shared/ui';
 import { useStack } from '../../../workspace';
 import { LEGAL_TEXTS, LegalSheet, SubscriptionRows, type LegalText } from '../../access';
@@ -34,8 +36,10 @@ export function PreferencesScreen() {
   const [legalText, setLegalText] = useState<LegalText>();
   return (
     <Screen title={t('common.tabs.Settings')}>
-      <ServerBanner />
       <Page>
+        <View style={styles.banner}>
+          <ServerBanner />
+        </View>
         {profile && (
           <Section title={t('settings.server')}>
             <Panel>
@@ -78,3 +82,6 @@ export function PreferencesScreen() {
     </Screen>
   );
 }
+
+// The banner brings its own margins.
+const styles = StyleSheet.create({ banner: { marginHorizontal: -space.md } });

@@ -3,7 +3,14 @@ import { useWindowDimensions, View } from 'react-native';
 import type { RackDevice } from '../../../../netbox/pictures/rack';
 import { dotted } from '../../../../shared/format';
 import { useLargeText } from '../../../../shared/hooks/useLargeText';
-import { makeStyles, readableOn, space, typography, useTheme } from '../../../../shared/theme';
+import {
+  groundFor,
+  makeStyles,
+  readableOn,
+  space,
+  typography,
+  useTheme,
+} from '../../../../shared/theme';
 import { Text } from '../../../../shared/ui';
 import { plate } from './plate';
 
@@ -27,7 +34,7 @@ export function Faceplate({ device, height, isFullDepth, mountedElsewhere }: Fac
   const room = height / fontScale;
   const isLargeText = useLargeText();
 
-  const fill = mountedElsewhere ? null : device.color;
+  const fill = !mountedElsewhere && device.color ? groundFor(device.color) : null;
   const edge = device.color ?? theme.outline;
   const ink = { color: fill ? readableOn(fill) : theme.ink };
   const hue = theme.hues[device.statusHue];
