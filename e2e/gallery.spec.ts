@@ -1,7 +1,7 @@
-import AxeBuilder from '@axe-core/playwright';
 import { Resvg } from '@resvg/resvg-js';
 import { buf as crc32 } from 'crc-32';
 import { attach, fetched } from '../__tests__/gallery/attachments';
+import { audit } from './support/audit';
 import { test as base, expect } from './support/fixtures';
 
 function png(width, height) {
@@ -195,6 +195,5 @@ test('a page that is served as an image is not kept, and Retry recovers', async 
   await user.button('Retry').click();
   await gallery.comesToRest('Cold aisle');
 
-  const audit = new AxeBuilder({ page }).include('#app').withTags(['wcag2a', 'wcag2aa']);
-  expect((await audit.analyze()).violations).toEqual([]);
+  expect(await audit(page)).toEqual([]);
 });

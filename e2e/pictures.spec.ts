@@ -1,5 +1,5 @@
-import AxeBuilder from '@axe-core/playwright';
 import { choice, upTo, workshop } from '../__tests__/pictures/workshop';
+import { audit } from './support/audit';
 import { expect, test } from './support/fixtures';
 
 test('a rack is to scale, and even a half-unit device takes a thumb', async ({
@@ -97,8 +97,7 @@ for (const colorScheme of ['light', 'dark']) {
         return Math.max(...[...section.querySelectorAll('div')].map(rightOf)) - rightOf(section);
       });
       expect(overflow).toBeLessThanOrEqual(0);
-      const axe = new AxeBuilder({ page }).include(`[role=group][aria-label="${title}"]`);
-      expect((await axe.analyze()).violations).toEqual([]);
+      expect(await audit(page)).toEqual([]);
     }
   });
 }
