@@ -39,8 +39,6 @@ function entitlementOf({ lifetime, subscription }: Account, now: number): Entitl
   return { active: true, productId, expiresAt: renewal.toISOString(), inTrial, checkedAt };
 }
 
-export type LocalBilling = ReturnType<typeof createLocalBilling>;
-
 /** A store that charges nothing, with switches for what a real one does by itself. */
 export function createLocalBilling(services: Pick<Services, 'storage' | 'clock' | 'connectivity'>) {
   const { storage, clock, connectivity } = services;

@@ -1,6 +1,6 @@
 import type { Clock } from '../src/shared/services';
 
-export interface MovableClock extends Clock {
+interface MovableClock extends Clock {
   /** Forwards, timers that fall due run at once. Backwards, only the time of day changes. */
   move(milliseconds: number): void;
   offset(): number;

@@ -132,6 +132,37 @@ test('a failed page keeps the rows above it, and Retry carries on', async ({
   await expect(await user.scrollTo(last)).toBeVisible();
 });
 
+test('a record added between two visits makes no row go missing', async ({
+  page,
+  user,
+  netbox,
+}) => {
+  const { devices, last } = await openDevices({ user, netbox });
+  await user.scrollTo(last);
+  await user.button('Back').click();
+  netbox.data.endpoints['dcim/devices'].records = [
+    { ...devices[0], id: 999, name: 'aaa' },
+    ...devices,
+  ];
+  await page.evaluate(() => window.services.clock.move(61_000));
+  await user.button(/^Devices/).click();
+  await user.text('121').waitFor();
+  await user.scrollTo(user.text(nameOf(devices[50])));
+  await expect(user.text(nameOf(devices[49]))).toBeVisible();
+});
+
+test('where two pages meet, both are kept up to date', async ({ page, user, netbox }) => {
+  netbox.data.endpoints['dcim/devices'].records = all(netbox, 'dcim/devices').slice(0, 52);
+  const { devices, last } = await openDevices({ user, netbox });
+  await (await user.scrollTo(last)).click();
+  await user.section('Overview').waitFor();
+  devices[48].name = 'renamed-above';
+  devices[51].name = 'renamed-below';
+  await page.evaluate(() => window.services.clock.move(61_000));
+  await user.button('Back').click();
+  await expect(user.text(/^renamed-/)).toHaveCount(2);
+});
+
 test('coming back keeps the position and the filter', async ({ page, user, netbox }) => {
   const { devices } = await openDevices({ user, netbox });
   devices.slice(0, 90).forEach(device => (device.comments = 'audited'));

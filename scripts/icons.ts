@@ -2,12 +2,11 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 
 const NAMES = `
-  add alt_route apartment arrow_back_ios_new bookmark broken_image cable cancel check
-  check_circle-fill chevron_right close cloud_off content_copy delete dns error
-  grid_view grid_view-fill help hourglass_top image info key keyboard_arrow_down keyboard_arrow_up lan
-  layers lock meeting_room open_in_new pin power public radio_button_checked radio_button_unchecked
-  refresh route schedule search search_off settings settings-fill settings_ethernet shield star
-  star-fill storage swap_horiz warning account_tree category chevron_left link_off mop credit_card
+  account_tree add apartment arrow_back_ios_new broken_image cable cancel check_circle-fill
+  chevron_left chevron_right close cloud_off delete dns error grid_view help image info key
+  keyboard_arrow_down keyboard_arrow_up lan link_off lock meeting_room open_in_new pin power
+  public radio_button_checked radio_button_unchecked route search search_off settings
+  settings_ethernet shield star star-fill storage warning
 `
   .trim()
   .split(/\s+/)

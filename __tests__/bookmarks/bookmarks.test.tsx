@@ -118,3 +118,32 @@ test.each(['dcim.device', 'bgp.session'])(
     await waitFor(() => expect(onServer(netbox)).toEqual([]));
   },
 );
+
+test('a star stays while the list of bookmarks cannot be loaded', async () => {
+  const { phone, netbox } = await connected();
+  netbox.behaviour.fault = { kind: 'status', status: 500, match: '^GET .*bookmarks' };
+  await openRecord(phone, one(netbox, 'ipam/vlans'));
+  await waitFor(() => expect(requestsTo(netbox, /bookmarks/)).not.toEqual([]));
+  netbox.requests.length = 0;
+  await tap('Add bookmark');
+  await waitFor(() => expect(requestsTo(netbox, /bookmarks.*user_id/)).not.toEqual([]));
+  await tap('Remove bookmark');
+  await waitFor(() => expect(onServer(netbox)).toEqual([]));
+});
+
+test('a bookmark whose answer was lost shows all the same', async () => {
+  const { netbox } = await onVlan();
+  netbox.behaviour.fault = { kind: 'cutOff', match: '^POST' };
+  await tap('Add bookmark');
+  await see(/No answer from the server/);
+  await waitFor(() => expect(screen.queryAllByLabelText('Remove bookmark').length).toBe(1));
+});
+
+test('unstarring removes a bookmark that was made anew elsewhere', async () => {
+  const { phone, netbox, vlan } = await onVlan();
+  await tap('Add bookmark');
+  await waitFor(() => expect([...phone.storage.values.values()].join()).toContain('objectId'));
+  setBookmarks(netbox, ['ipam.vlan', vlan.id]);
+  await tap('Remove bookmark');
+  await waitFor(() => expect(onServer(netbox)).toEqual([]));
+});

@@ -13,7 +13,10 @@ const subscribe = () => ({ remove() {} });
 const asyncStorage = rows => ({
   getValues: async (_, keys) => keys.map(key => ({ key, value: rows.get(key) ?? null })),
   setValues: async (_, entries) => entries.forEach(({ key, value }) => rows.set(key, value)),
-  removeValues: async (_, keys) => keys.forEach(key => rows.delete(key)),
+  async removeValues(_, keys) {
+    if (keys.length > 999) throw new Error('too many SQL variables');
+    keys.forEach(key => rows.delete(key));
+  },
   getKeys: async () => [...rows.keys()],
 });
 

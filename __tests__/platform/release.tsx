@@ -104,3 +104,9 @@ test('an answer that never ends is refused for its size', async () => {
     server.close().closeAllConnections();
   }
 });
+
+test('a large cache that an old profile left is removed at launch', async () => {
+  for (let entry = 0; entry < 2500; entry++) phone.rows.set(`cache/old/entry/${entry}`, '{}');
+  await connect();
+  await waitFor(() => expect([...phone.rows.keys()].join()).not.toContain('cache/old/'));
+});

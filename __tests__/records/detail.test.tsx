@@ -180,6 +180,15 @@ test('comments are Markdown that loads nothing and opens only web, mail and phon
   ]);
 });
 
+test.each(['Ports 1~24 and 25~48', '>'.repeat(1100)])(
+  'comment %# reads as it was typed',
+  async comments => {
+    const { phone, netbox } = await connected();
+    await openRecord(phone, Object.assign(one(netbox, 'ipam/vlans'), { comments }));
+    expect(await see(comments)).toBeOnTheScreen();
+  },
+);
+
 describe('a large record shows a part and a way to the rest', () => {
   test('a 200 kB comment', async () => {
     const { phone, netbox } = await connected();

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { LOGINS } from '../../dev/netbox/logins';
 import { ipAddressIn, macAddressIn } from '../../src/netbox/records/spellings';
-import { connected, see, tap, type } from '../support/app';
+import { connected, see, tap, type, visit } from '../support/app';
 import { gone, one, requestsTo, section } from '../support/records';
 
 async function searching(options) {
@@ -148,4 +148,14 @@ test('a text past the limit says so, and is not sent', async () => {
   await type('Search', 'x'.repeat(201));
   await see('Search for at most 200 characters.');
   expect(requestsTo(netbox, /q=/)).toEqual([]);
+});
+
+test.each([
+  ['10.0.16.0/30', /parent=10.0.16.0\/30&/],
+  ['10.0.17.0/24', /parent=10.0.16.0\/24&address=10.0.17.0&/],
+])('the filter %s never leads outside the prefix that is listed', async (text, asked) => {
+  const { phone, netbox } = await connected();
+  visit(phone, '/ipam/ip-addresses?filter={"parent":"10.0.16.0/24"}');
+  await type('Filter', text);
+  await waitFor(() => expect(requestsTo(netbox, asked)).toHaveLength(1));
 });

@@ -127,3 +127,11 @@ test('a full disk does not stop browsing', async () => {
   await tap(one(netbox, 'dcim/sites').name);
   expect(await see('Time zone')).toBeOnTheScreen();
 });
+
+test('a section that fails keeps its stored rows, and says why', async () => {
+  const { phone, netbox, device, port } = await afterSeeingDevice();
+  netbox.behaviour.fault = { kind: 'status', status: 500, match: '/dcim/interfaces/' };
+  await openRecord(phone, device);
+  await see('The server answered with error 500');
+  expect((await section('Interfaces')).getByText(port.display)).toBeOnTheScreen();
+});

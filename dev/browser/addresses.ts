@@ -72,7 +72,8 @@ export const addresses: LinkingOptions<Routes> = {
       return { routes: [{ name: 'Setup' }, home('Settings'), { name: 'Servers' }, ...form] };
     }
 
-    const [, type, id, imageId] = /^(\w+\/.+?)(?:\/(\d+)(?:\/images\/(\d+))?)?$/.exec(path) ?? [];
+    const [, type, id, imageId] =
+      /^(\w+\/.+?)(?:\/(\d+)(?:\/images\/(\d+)|\/.*)?)?$/.exec(path) ?? [];
     if (!type) return { routes: [home(TABS.find(name => name.toLowerCase() === path) ?? tab)] };
     if (!id) {
       const list = {

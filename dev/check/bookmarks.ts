@@ -19,7 +19,7 @@ export function checkBookmarks({ api, workspace: { client, userId } }: Phone) {
     await addBookmark(client, userId, target);
     const bookmark = await addBookmark(client, userId, target);
     const afterAdding = await countKept();
-    await removeBookmark(client, bookmark);
+    await removeBookmark(client, userId, bookmark);
     return [
       difference(afterAdding, 1, 'the count after adding'),
       difference(await countKept(), 0, 'the count after removing'),

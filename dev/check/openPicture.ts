@@ -1,4 +1,5 @@
-import { cablePaths, cablesOn, missingLooks, withLooks } from '../../src/netbox/pictures/paths';
+import { missingLooks, withLooks } from '../../src/netbox/pictures/cableLooks';
+import { cablePaths, cablesOn } from '../../src/netbox/pictures/paths';
 import { cableWarnings, endingText } from '../../src/netbox/pictures/pathStages';
 import { linksIn } from '../../src/netbox/pictures/pathSteps';
 import { addressFields, prefixUsage } from '../../src/netbox/pictures/prefix';

@@ -26,7 +26,7 @@ export class PassedOver extends Error {}
 
 type Faults = string | undefined | false | Faults[];
 
-export const errorText = (error: unknown) =>
+const errorText = (error: unknown) =>
   error instanceof Failure ? failureText(error.why).title : String(error);
 
 /** Judges each named case. `faultsOf` says what is wrong with one, and to throw is a fault too. */

@@ -1,4 +1,5 @@
-import { at, pick, type Dataset } from '../netbox/dataset';
+import { pick, type Dataset } from '../netbox/dataset';
+import { endpointOf } from '../netbox/links';
 import { recordsByPath } from './browse';
 import { check, difference, type Checks } from './result';
 
@@ -6,8 +7,6 @@ import { check, difference, type Checks } from './result';
 const FREE_FORM = /\.(custom_fields|config_context|local_context_data|default|attributes)$/;
 
 type Visitor = (place: string, json: unknown) => void;
-
-const endpointOf = (json: unknown) => /\/api\/(.+)\/\d+\/$/.exec(String(at(json, 'url')))?.[1];
 
 function sortOf(json: unknown) {
   if (json === null) return 'null';

@@ -1,7 +1,7 @@
 import { at, findRecord, type Dataset, type Item } from './dataset';
 import { endpointOf, resolve } from './links';
 
-export interface CablePath {
+interface CablePath {
   /** Near ends, cables and far ends in turn. A circuit's last end has no cable after it. */
   steps: Item[][];
   ending: 'complete' | 'split' | 'short';

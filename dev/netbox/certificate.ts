@@ -11,7 +11,6 @@ import { dirname, join, resolve } from 'node:path';
 import { generate } from 'selfsigned';
 
 const FOLDER = resolve('.local/certificate');
-export const CA_FILE = join(FOLDER, 'ca.crt');
 
 /** iOS refuses a server certificate that is valid for more than 825 days. */
 const VALID_MS = 800 * 24 * 60 * 60 * 1000;

@@ -1,6 +1,6 @@
 import ipaddr from 'ipaddr.js';
 
-export interface Network {
+interface Network {
   address: ipaddr.IPv4 | ipaddr.IPv6;
   length: number;
 }
@@ -8,7 +8,7 @@ export interface Network {
 const parsed = new Map<unknown, Network | undefined>();
 
 /** An address with or without its mask. Each text is parsed once, as every filter reads them all. */
-export function networkOf(text: unknown): Network | undefined {
+function networkOf(text: unknown): Network | undefined {
   if (!parsed.has(text)) {
     const [host = '', mask] = String(text).split('/');
     const valid = ipaddr.IPv4.isValidFourPartDecimal(host) || ipaddr.IPv6.isValid(host);

@@ -15,7 +15,7 @@ export interface SeenRequest {
   body: string;
 }
 
-export interface ServerState {
+interface ServerState {
   data: Dataset;
   behaviour: Behaviour;
   logins: Record<string, Login>;

@@ -5,7 +5,7 @@ export const STAND_IN_PATH = '/__stand-in';
 /** The relay's status for "no answer". The body has the reason. */
 export const NO_ANSWER = 599;
 
-export interface RelayQuery {
+interface RelayQuery {
   url: string;
   /** `keep` hands a redirect's status to the page. `followed` marks a request that follows one. */
   redirect?: 'keep' | 'followed';

@@ -1,6 +1,5 @@
 import { NavigationContainer, type LinkingOptions } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { PaywallScreen } from '../features/access';
 import { GalleryScreen } from '../features/gallery';
@@ -10,7 +9,7 @@ import {
   SetupScreen,
   UnreadableProfiles,
 } from '../features/servers';
-import { Logo } from '../shared/ui';
+import { Loading, Logo } from '../shared/ui';
 import { WorkspaceContext, type Routes } from '../workspace';
 import { Home } from './Home';
 import type { Runtime } from './runtime';
@@ -24,7 +23,6 @@ export interface GateProps {
 
 /** Registers only the screens that may be reached, so no link or address gets past it. */
 export function Gate({ runtime, linking }: GateProps) {
-  const { t } = useTranslation();
   const verdict = useStore(runtime.access.store, state => state.verdict);
   const profiles = useStore(runtime.profiles.store, state => state.status);
   const activeId = useStore(runtime.profiles.store, state => state.active?.id);
@@ -35,9 +33,9 @@ export function Gate({ runtime, linking }: GateProps) {
 
   if (!verdict || profiles === 'loading' || !themeKnown) {
     return (
-      <View role="progressbar" aria-label={t('common.loading')} accessible style={styles.launch}>
+      <Loading style={styles.launch}>
         <Logo size={96} />
-      </View>
+      </Loading>
     );
   }
   const open = verdict === 'open';

@@ -52,13 +52,17 @@ async function list(api: Pick<Client, 'get'>, userId: number, filter?: Params) {
 
 export const bookmarksOf = (userId: number): Resource<Bookmark[]> => ({
   key: `bookmarks:${userId}`,
-  longLived: true,
   load: api => list(api, userId),
+});
+
+const objectOf = (target: BookmarkTarget) => ({
+  object_type: target.objectType,
+  object_id: target.objectId,
 });
 
 /** Gives the new bookmark, or the one that was there already. */
 export async function addBookmark(client: Client, userId: number, target: BookmarkTarget) {
-  const object = { object_type: target.objectType, object_id: target.objectId };
+  const object = objectOf(target);
   try {
     const [made] = parseBookmark(new Source(await client.addBookmark({ ...object, user: userId })));
     if (made) return made;
@@ -71,9 +75,13 @@ export async function addBookmark(client: Client, userId: number, target: Bookma
   }
 }
 
-/** One that is already gone counts as removed. */
-export async function removeBookmark(client: Client, { id }: Bookmark) {
-  await client.removeBookmark(id).catch((error: unknown) => {
+/** One that is already gone counts as removed, unless it has since been made anew elsewhere. */
+export async function removeBookmark(client: Client, userId: number, bookmark: Bookmark) {
+  try {
+    await client.removeBookmark(bookmark.id);
+  } catch (error) {
     if (!failedWith(error, 'gone')) throw error;
-  });
+    const [successor] = await list(client, userId, objectOf(bookmark));
+    if (successor) await client.removeBookmark(successor.id);
+  }
 }

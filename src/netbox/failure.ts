@@ -14,8 +14,8 @@ export type Cause =
   | { kind: 'redirect'; to: string }
   /** NetBox itself failed, or something in front of it answered with an error of its own. */
   | { kind: 'server'; status: number }
-  /** NetBox found the request invalid. `fields` are the ones that it objected to. */
-  | { kind: 'refused'; fields: string[] }
+  /** NetBox found the request invalid. */
+  | { kind: 'refused' }
   | { kind: 'tooLarge'; megabytes: number }
   | { kind: 'tooLong'; characters: number }
   | {

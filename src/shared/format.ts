@@ -16,3 +16,7 @@ export const recentMomentText = (moment: number, now: number) =>
 /** Joins the parts of a second line, leaving out the empty ones. */
 export const dotted = (...parts: (string | false | null | undefined)[]) =>
   parts.filter(Boolean).join(' · ');
+
+/** Joins the parts of a screen reader's label with pauses, leaving out the empty ones. */
+export const spoken = (...parts: (string | false | null | undefined)[]) =>
+  parts.filter(Boolean).join(', ');

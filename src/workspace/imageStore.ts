@@ -153,7 +153,7 @@ export function createImageStore(
   return {
     open,
     /** Cancels every download, and resolves once nothing more is being written. */
-    async settle() {
+    async stop() {
       loads.forEach(load => load.cancel());
       await Promise.allSettled(drafts.values());
       await ledger.reset();

@@ -5,7 +5,7 @@ export { useLinks } from './hooks/useLinks';
 export { usePullToRefresh } from './hooks/usePullToRefresh';
 export { useReachable } from './hooks/useReachable';
 export { useResource, useResources, type Reading } from './hooks/useResource';
-export { useStack, type Routes, type ScreenProps } from './routes';
+export { useStack, type Routes, type RouteProps } from './routes';
 export {
   discardWorkspacesExcept,
   openWorkspace,

@@ -19,6 +19,6 @@ export type Routes = {
   Detail: RecordLink;
 };
 
-export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+export type RouteProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
 
 export const useStack = () => useNavigation<NativeStackNavigationProp<Routes>>();

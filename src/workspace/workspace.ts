@@ -7,7 +7,7 @@ import { createImageStore } from './imageStore';
 import { createQueries } from './queries';
 import { watchReachability } from './reachability';
 
-export interface Connection extends Credentials {
+interface Connection extends Credentials {
   profileId: string;
   /** The NetBox user whom the token belongs to. */
   userId: number;
@@ -42,7 +42,7 @@ export function openWorkspace(services: WorkspaceServices, connection: Connectio
 
     async clearCache() {
       await queries.queryClient.cancelQueries();
-      await images.settle();
+      await images.stop();
       await Promise.all([disk.clear(), services.imageFiles.removeFolder(scope)]);
       void queries.queryClient.resetQueries();
     },
@@ -53,7 +53,7 @@ export function openWorkspace(services: WorkspaceServices, connection: Connectio
       reachability.close();
       client.close();
       queries.queryClient.clear();
-      await Promise.all([disk.close(), images.settle()]);
+      await Promise.all([disk.close(), images.stop()]);
     },
   };
 }

@@ -31,7 +31,7 @@ interface AccessState {
 /** What the user is told after a dealing with the store. Buying and cancelling need no words. */
 export type Outcome = 'pending' | 'failed' | 'restored' | 'nothingToRestore' | 'unreachable';
 
-export type Access = ReturnType<typeof createAccess>;
+type Access = ReturnType<typeof createAccess>;
 
 /** Keeps the entitlement, and with it the gate, in step with the store and the clock. */
 export function createAccess(

@@ -15,8 +15,10 @@ interface Wish {
   starred: boolean;
 }
 
-function createChanges({ client, userId, amend, reconcile }: Workspace) {
+function createChanges({ client, userId, amend, reconcile, revalidate }: Workspace) {
   const wishes = createStore<Record<string, Wish>>(() => ({}));
+  /** Those made on this phone, which are all that is known while the list cannot be loaded. */
+  const made = createStore<Bookmark[]>(() => []);
 
   /** Sends one change at a time, until the server has what was last chosen. */
   async function grant(key: string, saved: Bookmark | undefined) {
@@ -25,13 +27,12 @@ function createChanges({ client, userId, amend, reconcile }: Workspace) {
       return wish?.starred === !saved ? wish : undefined;
     };
     for (let wish = pending(); wish; wish = pending()) {
-      if (saved) await removeBookmark(client, saved);
+      if (saved) await removeBookmark(client, userId, saved);
       saved = saved ? undefined : await addBookmark(client, userId, wish.target);
       const kept = saved ? [saved] : [];
-      await amend(bookmarksOf(userId), all => [
-        ...all.filter(bookmark => targetKey(bookmark) !== key),
-        ...kept,
-      ]);
+      const change = (all: Bookmark[]) => [...all.filter(one => targetKey(one) !== key), ...kept];
+      made.setState(change, true);
+      await amend(bookmarksOf(userId), change);
     }
   }
 
@@ -46,13 +47,14 @@ function createChanges({ client, userId, amend, reconcile }: Workspace) {
     } catch (error) {
       // The change may have reached the server even though its answer was lost.
       reconcile(bookmarksOf(userId), undefined);
+      revalidate();
       throw error;
     } finally {
       wishes.setState(({ [key]: _, ...others }) => others, true);
     }
   }
 
-  return { wishes, choose };
+  return { wishes, made, choose };
 }
 
 const byWorkspace = new WeakMap<Workspace, ReturnType<typeof createChanges>>();

@@ -1,2 +1,3 @@
-export { BookmarkStar, RemoveBookmark } from './components/BookmarkStar';
+export { BookmarkStar } from './components/BookmarkStar';
+export { RemoveBookmark } from './components/RemoveBookmark';
 export { BookmarksScreen } from './screens/BookmarksScreen';

@@ -30,7 +30,7 @@ interface ProfilesState {
   token: string | null | undefined;
 }
 
-export interface TestedServer {
+interface TestedServer {
   /** The profile that is being edited, if any. */
   id: string | undefined;
   name: string;
@@ -48,7 +48,7 @@ function activating(profiles: ServerProfile[], id?: string) {
   return profiles.map(profile => ({ ...profile, isActive: profile === active }));
 }
 
-export type Profiles = ReturnType<typeof createProfiles>;
+type Profiles = ReturnType<typeof createProfiles>;
 
 /**
  * The saved servers. Each change takes effect in one write, of the list: a token is stored before

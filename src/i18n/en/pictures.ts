@@ -15,8 +15,6 @@ export const pictures = {
     mountedAt: { front: 'Mounted at the front', rear: 'Mounted at the rear' },
     behind: { front: '{{name}} at the rear', rear: '{{name}} at the front' },
     someDevice: 'A device',
-    fullDepth: 'Full depth',
-    halfDepth: 'Half depth',
     hidden: 'Occupied',
     hiddenInFull: 'Occupied by a device that your token cannot read',
     reserved: 'Reserved',

@@ -43,7 +43,7 @@ function causeOfStatus(status: number, json: Source): Cause {
   // Only NetBox's own 403 and 404 say anything about a record. A proxy's have no `detail`.
   if (status === 403 && detail) return { kind: 'forbidden' };
   if (status === 404 && detail) return { kind: 'gone' };
-  if (status === 400 && json.keys().length > 0) return { kind: 'refused', fields: json.keys() };
+  if (status === 400 && json.keys().length > 0) return { kind: 'refused' };
   return status < 400 || status === 404 ? { kind: 'notApi' } : { kind: 'server', status };
 }
 

@@ -1,6 +1,7 @@
 import { satisfies } from 'compare-versions';
 import type { AttemptOptions, Client } from '../client';
 import { failedWith, Failure } from '../failure';
+import { LARGEST_PAGE } from '../records/pages';
 import { Source } from '../records/source';
 
 export const CONNECTION_STEPS = ['server', 'version', 'user'] as const;
@@ -26,7 +27,7 @@ async function termsOf(
   userId: number,
   options: AttemptOptions,
 ): Promise<Identity['tokenTerms']> {
-  const listing = { user_id: userId, fields: 'key,write_enabled,expires', limit: 1000 };
+  const listing = { user_id: userId, fields: 'key,write_enabled,expires', limit: LARGEST_PAGE };
   const answer = await client.get('users/tokens', listing, options).catch((error: unknown) => {
     if (failedWith(error, 'cancelled')) throw error;
   });

@@ -19,6 +19,12 @@ export function destination(source: Source): string | undefined {
   return end && `→ ${end}`;
 }
 
+/** A port's second line: its device, and where it leads or else what it is. */
+export const portSubtitle = (source: Source) => [
+  source.link('device'),
+  destination(source) ?? source.choice('type')?.label,
+];
+
 const UNCABLED_TYPES = ['virtual', 'lag', 'bridge'];
 
 export const connectionGroup: GroupSpec = {

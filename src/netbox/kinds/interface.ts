@@ -1,6 +1,6 @@
 import { macAddressIn } from '../records/spellings';
 import { linksValue } from '../records/values';
-import { connectionGroup, destination, portPicture } from './cabled';
+import { connectionGroup, portPicture, portSubtitle } from './cabled';
 import { attached } from './common';
 import type { FieldSpec, Kind, RelationSpec } from './kind';
 
@@ -29,10 +29,7 @@ export const deviceInterface: Kind = {
   omit: ['tagged_vlans'],
   row: {
     fields: ['enabled', 'device', 'type', 'cable_end', 'link_peers', 'connected_endpoints'],
-    subtitle: source => [
-      source.link('device'),
-      destination(source) ?? source.choice('type')?.label,
-    ],
+    subtitle: portSubtitle,
   },
   lookup(text) {
     const mac = macAddressIn(text);

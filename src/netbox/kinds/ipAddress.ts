@@ -1,6 +1,6 @@
 import { t } from '../../i18n';
 import type { Source } from '../records/source';
-import { ipAddressIn } from '../records/spellings';
+import { ipAddressIn, overlapOf } from '../records/spellings';
 import { linksValue, remark } from '../records/values';
 import { contacts, IPAM_HUES, journal, routingTable } from './common';
 import type { FieldSpec, Kind, Lookup } from './kind';
@@ -34,11 +34,13 @@ export const ipAddress: Kind = {
       source.link('vrf'),
     ],
   },
-  lookup(text): Lookup | undefined {
+  lookup(text, filter): Lookup | undefined {
     const found = ipAddressIn(text);
     // An address that ends in `::` is usually the start of a longer one.
     if (!found || text.endsWith('::')) return found && { only: { q: found.host } };
-    return found.network ? { only: { parent: found.network } } : { only: { address: found.host } };
+    const { network } = found;
+    const parent = network && overlapOf(network, String(filter?.parent ?? network));
+    return parent ? { only: { parent } } : { only: { address: found.host } };
   },
   parents: ['vrf'],
   placement(source) {

@@ -51,7 +51,8 @@ export interface Kind {
     /** The field whose record the row stands for, where that is not the row's own. */
     opens?: string;
   };
-  lookup?(text: string): Lookup | undefined;
+  /** `filter` is the list's own, which a lookup may narrow but must not replace. */
+  lookup?(text: string, filter?: Params): Lookup | undefined;
   /** Its endpoint has no `q`, so its lists have no filter box. */
   unsearchable?: boolean;
   /** Whether its lists offer "Cabled only". */

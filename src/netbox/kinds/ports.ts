@@ -1,7 +1,7 @@
 import { t } from '../../i18n';
 import type { Source } from '../records/source';
 import { linksValue } from '../records/values';
-import { connectionGroup, destination, portPicture } from './cabled';
+import { connectionGroup, destination, portPicture, portSubtitle } from './cabled';
 import type { GroupSpec, Kind } from './kind';
 
 const groups: GroupSpec[] = [{ ...connectionGroup, fields: [...connectionGroup.fields, 'type'] }];
@@ -19,10 +19,7 @@ const devicePort = (name: string, role: 'endpoint' | 'passThrough'): Kind => ({
       'link_peers',
       ...(role === 'endpoint' ? ['connected_endpoints'] : []),
     ],
-    subtitle: source => [
-      source.link('device'),
-      destination(source) ?? source.choice('type')?.label,
-    ],
+    subtitle: portSubtitle,
   },
   cabledFilter: true,
   parents: ['device'],

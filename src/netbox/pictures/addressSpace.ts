@@ -6,7 +6,7 @@ export interface Span {
   last: bigint;
 }
 
-export interface Network extends Span {
+interface Network extends Span {
   bits: 32 | 128;
 }
 

@@ -1,10 +1,9 @@
 import { z } from 'zod';
 import { Failure, ifReadable } from '../failure';
 import { isSameRecord, pathOf, type Picture, type RecordRef } from '../records/model';
-import { getAll } from '../records/pages';
 import { Source } from '../records/source';
 import type { Api, Resource } from '../resource';
-import { linksIn, lookOf, stepsFrom, type CableLook, type Step } from './pathSteps';
+import { linksIn, stepsFrom, type Step } from './pathSteps';
 
 export type PathPicture = Extract<Picture, { of: 'path' }>;
 
@@ -19,7 +18,7 @@ export interface CablePath {
   isInactive?: boolean;
 }
 
-export interface Paths {
+interface Paths {
   /** At least one. */
   paths: CablePath[];
   /** How many ports at the cable's end were not followed. */
@@ -154,39 +153,3 @@ export const cablePaths = ({ subject, ends, hop }: PathPicture): Resource<Paths>
 
 export const cablesOn = ({ steps }: CablePath) =>
   steps.flatMap(step => ('cables' in step ? step.cables : []));
-
-/** By each cable's API path. */
-type Looks = Record<string, CableLook | undefined>;
-
-/** The looks of the cables that a path only names. */
-export function missingLooks(path: CablePath): Resource<Looks> | undefined {
-  const type = 'dcim/cables';
-  const id = cablesOn(path).flatMap(({ link, look }) =>
-    look || link.type !== type ? [] : link.id,
-  );
-  if (id.length === 0) return undefined;
-  return {
-    key: `cable-looks:${id.join()}`,
-    async load(api) {
-      const fields = 'id,type,status,color,length,length_unit';
-      const cables = await ifReadable(getAll(api, type, { id, fields }));
-      return Object.fromEntries(
-        (cables ?? []).map(cable => [`${type}/${cable.number('id')}`, lookOf(cable)]),
-      );
-    },
-  };
-}
-
-export const withLooks = (path: CablePath, looks: Looks): CablePath => ({
-  ...path,
-  steps: path.steps.map(step =>
-    'cables' in step
-      ? {
-          cables: step.cables.map(({ link, look }) => ({
-            link,
-            look: look ?? looks[pathOf(link)],
-          })),
-        }
-      : step,
-  ),
-});

@@ -1,7 +1,7 @@
 import { t } from '../../i18n';
 import { Failure, ifReadable } from '../failure';
 import type { Field, Picture } from '../records/model';
-import { getPage } from '../records/pages';
+import { getPage, LARGEST_PAGE } from '../records/pages';
 import type { Source } from '../records/source';
 import type { Api, Params, Resource } from '../resource';
 import {
@@ -19,7 +19,6 @@ import {
 export type PrefixPicture = Extract<Picture, { of: 'prefix' }>;
 
 export const MOST_ROWS = 2000;
-const PAGE_ROWS = 1000;
 
 /** Something that takes up room in a prefix. */
 interface Occupant {
@@ -70,7 +69,7 @@ async function survey(api: Api, occupant: Occupant, picture: PrefixPicture) {
   const params = {
     ...occupant.params(picture.prefix),
     vrf_id: picture.vrfId ?? 'null',
-    limit: isTooMany ? 1 : PAGE_ROWS,
+    limit: isTooMany ? 1 : LARGEST_PAGE,
   };
   const opening = await ifReadable(getPage(api, occupant.type, params));
 

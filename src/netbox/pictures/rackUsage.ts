@@ -6,7 +6,7 @@ import { deviceAt, FACES, reservationAt, type HalfUnit, type RackContents } from
 /** Whether a device type counts towards a rack's utilisation, by id. Unreadable ones are absent. */
 type CountedTypes = Record<number, boolean>;
 
-export type RackUsage =
+type RackUsage =
   /** `units` are those that NetBox counts as used. */
   | { percent: number; units: number }
   /** `units` are those that hold any device. */

@@ -15,7 +15,7 @@ export interface ListPage {
   nextOffset: number | null;
 }
 
-export interface PageRange {
+interface PageRange {
   /** What the user typed into a filter or search box, as `visibleText` gives it. */
   text?: string;
   limit: number;
@@ -50,7 +50,7 @@ export const listPage = (
       throw new Failure({ kind: 'tooLong', characters: LONGEST_TEXT });
     }
     const kind = kindOf(query.type);
-    const lookup = text ? kind.lookup?.(text) : undefined;
+    const lookup = text ? kind.lookup?.(text, query.filter) : undefined;
     const search = lookup?.only ?? (text && !kind.unsearchable ? { q: text } : undefined);
     const [page, exact] = await Promise.all([
       getRows(api, query, { ...search, limit }, offset),

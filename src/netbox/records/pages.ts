@@ -3,7 +3,7 @@ import { Failure } from '../failure';
 import type { Api, Params } from '../resource';
 import { Source } from './source';
 
-const LARGEST_PAGE = 1000;
+export const LARGEST_PAGE = 1000;
 
 const envelope = z.object({
   count: z.number(),

@@ -35,3 +35,12 @@ export function ipAddressIn(text: string): { host: string; network?: string } | 
     ipaddr.isValidCIDR(cidr) && family.networkAddressFromCIDR(cidr).toString() === host;
   return { host, ...(isNetwork && { network: cidr }) };
 }
+
+/** The narrower of two networks, where one holds the other. */
+export function overlapOf(a: string, b: string): string | undefined {
+  const [[aStart, aLength], [bStart, bLength]] = [ipaddr.parseCIDR(a), ipaddr.parseCIDR(b)];
+  const overlaps =
+    aStart.kind() === bStart.kind() && aStart.match(bStart, Math.min(aLength, bLength));
+  if (!overlaps) return undefined;
+  return aLength > bLength ? a : b;
+}

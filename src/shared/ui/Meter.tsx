@@ -5,11 +5,10 @@ interface MeterProps {
   label: string;
   /** From 0 to 100. */
   percent: number;
-  color?: string;
 }
 
 /** A bar for how much of something is used or done. */
-export function Meter({ label, percent, color }: MeterProps) {
+export function Meter({ label, percent }: MeterProps) {
   const styles = useStyles();
   return (
     <View
@@ -21,13 +20,7 @@ export function Meter({ label, percent, color }: MeterProps) {
       accessible
       style={styles.track}
     >
-      <View
-        style={[
-          styles.fill,
-          { width: `${percent}%` },
-          color !== undefined && { backgroundColor: color },
-        ]}
-      />
+      <View style={[styles.fill, { width: `${percent}%` }]} />
     </View>
   );
 }

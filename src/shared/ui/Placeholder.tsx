@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View, type DimensionValue } from 'react-native';
+import { View, type DimensionValue, type ViewProps } from 'react-native';
 import { makeStyles, radius, space } from '../theme';
 import { Divided } from './Panel';
 
@@ -8,14 +8,19 @@ export function Placeholder({ width, height = 12 }: { width: DimensionValue; hei
   return <View style={[useStyles().bar, { width, height }]} />;
 }
 
+/** Holds placeholders, and tells a screen reader that something is loading. */
+export function Loading(props: ViewProps) {
+  const { t } = useTranslation();
+  return <View {...props} role="progressbar" aria-label={t('common.loading')} accessible />;
+}
+
 const WIDTHS = ['46%', '34%', '52%', '40%'] as const;
 
 /** The loading state: rows of the same height as those that are coming. */
 export function PlaceholderRows({ count }: { count: number }) {
-  const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <View role="progressbar" aria-label={t('common.loading')} accessible>
+    <Loading>
       <Divided>
         {Array.from({ length: count }, (_, index) => (
           <View key={index} style={styles.row}>
@@ -24,7 +29,7 @@ export function PlaceholderRows({ count }: { count: number }) {
           </View>
         ))}
       </Divided>
-    </View>
+    </Loading>
   );
 }
 

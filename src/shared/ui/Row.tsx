@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { makeStyles, space, useTheme } from '../theme';
+import { makeStyles, space } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Tappable, type TappableProps } from './Tappable';
 import { Text } from './Text';
@@ -11,7 +11,6 @@ interface RowProps extends Omit<TappableProps, 'children' | 'style'> {
   /** For a title that people read out or type. */
   mono?: boolean;
   tone?: 'ink' | 'accent' | 'danger';
-  icon?: IconName;
   /** A chip or a value beside the title. It moves under a title that leaves it no room. */
   aside?: ReactNode;
   /** The icon at the end, which says where a tap leads. */
@@ -19,12 +18,10 @@ interface RowProps extends Omit<TappableProps, 'children' | 'style'> {
 }
 
 /** One line of a list or a panel. It is a button where it has `onPress`. */
-export function Row({ title, subtitle, mono, tone = 'ink', icon, aside, cue, ...tap }: RowProps) {
+export function Row({ title, subtitle, mono, tone = 'ink', aside, cue, ...tap }: RowProps) {
   const styles = useStyles();
-  const theme = useTheme();
   const content = (
     <>
-      {icon && <Icon name={icon} color={tone === 'ink' ? theme.muted : theme[tone]} />}
       <View style={styles.words}>
         <View style={styles.firstLine}>
           <Text variant={mono ? 'monoStrong' : 'strong'} tone={tone} style={styles.title}>

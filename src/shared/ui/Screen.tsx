@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode, Ref } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { column, makeStyles, mostTextScale, space } from '../theme';
 import { IconButton } from './Button';
@@ -59,29 +59,6 @@ function BackButton() {
   );
 }
 
-export interface PageProps extends ScrollViewProps {
-  ref?: Ref<ScrollView>;
-  /** Keeps a notice at the top, where a keyboard does not cover it. */
-  fromTop?: boolean;
-}
-
-/** Scrolling content with the page's margins, clear of the home bar. */
-export function Page({ fromTop, contentContainerStyle, ...rest }: PageProps) {
-  const styles = useStyles();
-  const paddingBottom = useSafeAreaInsets().bottom + space.xl;
-  return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      {...rest}
-      contentContainerStyle={[
-        styles.page,
-        { paddingBottom, flexGrow: fromTop ? 0 : 1 },
-        contentContainerStyle,
-      ]}
-    />
-  );
-}
-
 const useStyles = makeStyles(theme => ({
   screen: { flex: 1, backgroundColor: theme.page },
   bar: {
@@ -100,5 +77,4 @@ const useStyles = makeStyles(theme => ({
   titles: { flex: 1 },
   rootTitles: { paddingLeft: space.md },
   content: { flex: 1 },
-  page: { ...column, paddingHorizontal: space.md },
 }));

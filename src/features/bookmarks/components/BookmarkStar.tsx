@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { targetFor } from '../../../netbox/bookmarks';
 import type { RecordLink } from '../../../netbox/records/model';
 import { useTheme } from '../../../shared/theme';
-import { Button, IconButton } from '../../../shared/ui';
+import { IconButton } from '../../../shared/ui';
 import { useBookmarks } from '../hooks/useBookmarks';
 
 export function BookmarkStar({ record }: { record: RecordLink }) {
@@ -19,21 +19,6 @@ export function BookmarkStar({ record }: { record: RecordLink }) {
       color={bookmark && accent}
       disabled={!canChange}
       onPress={() => choose(target, !bookmark)}
-    />
-  );
-}
-
-/** The offer that a record which no longer exists makes, where it has a bookmark. */
-export function RemoveBookmark({ record }: { record: RecordLink }) {
-  const { t } = useTranslation();
-  const { find, choose, canChange } = useBookmarks();
-  const bookmark = find(record);
-  if (!bookmark) return null;
-  return (
-    <Button
-      label={t('bookmarks.remove')}
-      disabled={!canChange}
-      onPress={() => choose(bookmark, false)}
     />
   );
 }

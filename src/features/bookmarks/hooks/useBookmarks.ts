@@ -16,9 +16,10 @@ export function useBookmarks(priority?: Priority) {
   const workspace = useWorkspace();
   const changes = changesIn(workspace);
   const wishes = useStore(changes.wishes);
+  const made = useStore(changes.made);
   const reading = useResource(bookmarksOf(workspace.userId), { priority });
 
-  const saved = reading.value ?? [];
+  const saved = reading.value ?? made;
   const starred: BookmarkTarget[] = [
     ...saved.filter(bookmark => !wishes[targetKey(bookmark)]),
     ...Object.values(wishes).flatMap(wish => (wish.starred ? wish.target : [])),

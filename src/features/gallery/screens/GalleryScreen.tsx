@@ -5,11 +5,11 @@ import { StatusBar } from 'react-native';
 import { imagesOf } from '../../../netbox/records/images';
 import { ThemeContext, themes } from '../../../shared/theme';
 import { Notice, Screen } from '../../../shared/ui';
-import { ScreenFailure, useResource, type ScreenProps } from '../../../workspace';
+import { ScreenFailure, useResource, type RouteProps } from '../../../workspace';
 import { Viewer } from '../components/Viewer';
 
 /** A record's images, one at a time. It is dark in either theme, so that dim photos stand out. */
-export function GalleryScreen({ route: { params }, navigation }: ScreenProps<'Gallery'>) {
+export function GalleryScreen({ route: { params }, navigation }: RouteProps<'Gallery'>) {
   const { t } = useTranslation();
   const focused = useIsFocused();
   const reading = useResource(imagesOf(params.record));

@@ -7,9 +7,12 @@ import { isOpenableUrl, useOpenUrl } from '../../../shared/hooks/useOpenUrl';
 import { fonts, makeStyles, radius, space } from '../../../shared/theme';
 import { Hairline, Text } from '../../../shared/ui';
 
+/** Quotes or lists nested this deep leave no room for words, and far deeper ones overflow the stack. */
+const TOO_DEEP = /(>[ \t]*|([*+-]|\d[.)])[ \t]+){10}/;
+
 /** Markdown as native views. HTML stays text, and an image is a link that nothing loads. */
 export const Markdown = memo(function Markdown({ text }: { text: string }) {
-  return <Blocks tokens={lexer(text)} />;
+  return TOO_DEEP.test(text) ? <Text selectable>{text}</Text> : <Blocks tokens={lexer(text)} />;
 });
 
 const each = (tokens: Token[], draw: (token: MarkedToken) => ReactNode) =>
@@ -34,6 +37,8 @@ function Inline({ tokens }: { tokens: Token[] }) {
       case 'strong':
       case 'em':
       case 'del':
+        // NetBox strikes out only between `~~`, so `1~24 and 25~48` keeps its tildes.
+        if (/^~[^~]/.test(token.raw)) return token.raw;
         return (
           <Span style={styles[token.type]}>
             <Inline tokens={token.tokens} />
@@ -51,6 +56,8 @@ function Inline({ tokens }: { tokens: Token[] }) {
         return (
           <Link url={token.href}>{t('records.image', { name: token.text || token.href })}</Link>
         );
+      case 'checkbox':
+        return null;
       case 'br':
         return '\n';
       case 'escape':

@@ -30,7 +30,7 @@ export function RecordList({ query, text, onCount }: RecordListProps) {
   const { t } = useTranslation();
   const { reconcile } = useWorkspace();
   const refreshControl = usePullToRefresh();
-  const { rows, count, viewed, next, loadMore, onRowInView } = usePagedRows(query, text);
+  const { rows, count, viewed, next, loadMore, onRowsInView } = usePagedRows(query, text);
   const locked = failedWith(viewed.failure, 'forbidden');
   const total = text || query.filter ? undefined : count;
 
@@ -61,10 +61,9 @@ export function RecordList({ query, text, onCount }: RecordListProps) {
           refreshControl={refreshControl}
           onEndReached={loadMore}
           onEndReachedThreshold={1.5}
-          onViewableItemsChanged={({ viewableItems }) => {
-            const index = viewableItems.at(-1)?.index;
-            if (index != null) onRowInView(index);
-          }}
+          onViewableItemsChanged={({ viewableItems }) =>
+            onRowsInView(viewableItems.flatMap(item => item.index ?? []))
+          }
           ListFooterComponent={
             next?.failure ? (
               <PartFailure {...next} failure={next.failure} />

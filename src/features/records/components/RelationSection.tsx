@@ -9,7 +9,8 @@ export const RelationSection = memo(function RelationSection({ relation }: { rel
   const { rank, ...list } = relation;
   const reading = useResource(listPage(list, { limit: PREVIEW_ROWS }));
   const { value: page, failure } = reading;
-  if (page) return page.rows.length > 0 ? <RowsSection list={list} page={page} /> : null;
+  if (page)
+    return page.rows.length > 0 ? <RowsSection list={list} page={page} reading={reading} /> : null;
   if (rank === 'rare' && (!failure || failedWith(failure, 'forbidden'))) return null;
   return <UnloadedSection title={list.title} reading={reading} />;
 });

@@ -1,28 +1,23 @@
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { kindOf } from '../../../netbox/kinds';
 import type { RecordLink, Value } from '../../../netbox/records/model';
-import { momentText, numberText } from '../../../shared/format';
+import { momentText } from '../../../shared/format';
 import { useOpenUrl } from '../../../shared/hooks/useOpenUrl';
 import { space, useTheme } from '../../../shared/theme';
-import { Button, Icon, Swatch, Tappable, Text, type TextProps } from '../../../shared/ui';
+import { Icon, Swatch, Tappable, Text, type TextProps } from '../../../shared/ui';
 import { useLinks } from '../../../workspace';
 import { useCopy } from '../hooks/useCopy';
+import { useFirstFew } from '../hooks/useFirstFew';
 import { Excerpt } from './Excerpt';
 import { Markdown } from './Markdown';
 
-const FIRST_LINKS = 8;
-const FURTHER_LINKS = 100;
-
 function Links({ links }: { links: RecordLink[] }) {
-  const { t } = useTranslation();
   const { toRecord } = useLinks();
   const copy = useCopy();
-  const [shown, setShown] = useState(FIRST_LINKS);
+  const { shown, more } = useFirstFew(links);
   return (
     <>
-      {links.slice(0, shown).map((link, index) => (
+      {shown.map((link, index) => (
         <Tappable
           key={index}
           style={styles.value}
@@ -38,13 +33,7 @@ function Links({ links }: { links: RecordLink[] }) {
           <Icon name="chevron_right" size={20} />
         </Tappable>
       ))}
-      {links.length > shown && (
-        <Button
-          variant="plain"
-          label={t('records.showMoreOf', { left: numberText(links.length - shown) })}
-          onPress={() => setShown(shown + FURTHER_LINKS)}
-        />
-      )}
+      {more}
     </>
   );
 }

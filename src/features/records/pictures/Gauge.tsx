@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { withUnit } from '../../../netbox/records/units';
 import { space, typography } from '../../../shared/theme';
-import { Meter, Placeholder, Text } from '../../../shared/ui';
+import { Loading, Meter, Placeholder, Text } from '../../../shared/ui';
 
 /** In characters. IPv6 counts are set smaller, so that a number stays on one line. */
 const LONG_AMOUNTS = 32;
@@ -55,13 +54,12 @@ export function Gauge({ label, percent, amounts, note }: GaugeProps) {
 }
 
 export function GaugePlaceholder({ withNote }: { withNote?: boolean }) {
-  const { t } = useTranslation();
   return (
-    <View role="progressbar" aria-label={t('common.loading')} accessible style={styles.gauge}>
+    <Loading style={styles.gauge}>
       <Placeholder width="30%" height={typography.title.lineHeight} />
       <Placeholder width="100%" height={space.sm} />
       {withNote && <Placeholder width="70%" height={typography.caption.lineHeight} />}
-    </View>
+    </Loading>
   );
 }
 

@@ -1,10 +1,6 @@
-import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { numberText } from '../../../shared/format';
-import { Button, Panel } from '../../../shared/ui';
-
-const FIRST_ROWS = 8;
-const FURTHER_ROWS = 50;
+import type { ReactElement } from 'react';
+import { Panel } from '../../../shared/ui';
+import { useFirstFew } from '../hooks/useFirstFew';
 
 interface LongPanelProps<T> {
   items: T[];
@@ -13,19 +9,11 @@ interface LongPanelProps<T> {
 
 /** A panel of what may be hundreds of rows: the first few, and more on request. */
 export function LongPanel<T>({ items, rowFor }: LongPanelProps<T>) {
-  const { t } = useTranslation();
-  const [shown, setShown] = useState(FIRST_ROWS);
-  const left = items.length - shown;
+  const { shown, more } = useFirstFew(items);
   return (
     <Panel>
-      {items.slice(0, shown).map(rowFor)}
-      {left > 0 && (
-        <Button
-          variant="plain"
-          label={t('records.showMoreOf', { left: numberText(left) })}
-          onPress={() => setShown(shown + FURTHER_ROWS)}
-        />
-      )}
+      {shown.map(rowFor)}
+      {more}
     </Panel>
   );
 }

@@ -8,14 +8,14 @@ import {
   ScreenFailure,
   UnloadedSection,
   useResource,
-  type ScreenProps,
+  type RouteProps,
 } from '../../../workspace';
 import { BookmarkStar, RemoveBookmark } from '../../bookmarks';
 import { DetailHeading } from '../components/DetailHeading';
 import { DetailPage } from '../components/DetailPage';
 import { useHeadStart } from '../hooks/useHeadStart';
 
-export function DetailScreen({ route: { params: link } }: ScreenProps<'Detail'>) {
+export function DetailScreen({ route: { params: link } }: RouteProps<'Detail'>) {
   const { t } = useTranslation();
   const reading = useResource(recordDetail(link), { priority: 'now' });
   const { value: record, failure } = reading;

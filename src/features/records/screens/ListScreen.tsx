@@ -10,10 +10,10 @@ import { numberText } from '../../../shared/format';
 import { useSettled } from '../../../shared/hooks/useSettled';
 import { column, mostTextScale, space } from '../../../shared/theme';
 import { Hairline, Screen, SearchBox, Segments, Text } from '../../../shared/ui';
-import { CachedLabel, type ScreenProps } from '../../../workspace';
+import { CachedLabel, type RouteProps } from '../../../workspace';
 import { RecordList } from '../components/RecordList';
 
-export function ListScreen({ route }: ScreenProps<'List'>) {
+export function ListScreen({ route }: RouteProps<'List'>) {
   const { t } = useTranslation();
   const { type, of, title } = route.params;
   const [typed, setTyped] = useState(route.params.text ?? '');

@@ -40,7 +40,12 @@ export function Results({ text }: { text: string }) {
         .map(({ type, ...reading }) => {
           const title = typeLabel(type, 'many');
           return reading.value?.rows.length ? (
-            <RowsSection key={type} list={{ type, title, text }} page={reading.value} />
+            <RowsSection
+              key={type}
+              list={{ type, title, text }}
+              page={reading.value}
+              reading={reading}
+            />
           ) : (
             <UnloadedSection key={type} title={title} reading={reading} />
           );

@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { CONNECTION_STEPS } from '../../../netbox/connection/identity';
 import { failedWith } from '../../../netbox/failure';
 import { failureText } from '../../../netbox/failureText';
+import { spoken } from '../../../shared/format';
 import { space, useTheme } from '../../../shared/theme';
 import { Banner, Icon, Panel, Text } from '../../../shared/ui';
 import type { TestProgress } from '../hooks/useConnectionTest';
@@ -34,12 +35,11 @@ export function TestSteps({ passed, failure }: TestProgress) {
       {CONNECTION_STEPS.map(step => {
         const state = stateOf(step);
         const name = t(`servers.steps.${step}`);
-        const spoken = [name, t(`servers.stepStates.${state}`), passed[step]].filter(Boolean);
         return (
           <View
             key={step}
             role="status"
-            aria-label={spoken.join(', ')}
+            aria-label={spoken(name, t(`servers.stepStates.${state}`), passed[step])}
             accessible
             style={styles.step}
           >

@@ -4,11 +4,11 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { space } from '../../../shared/theme';
 import { Button, ConfirmSheet, Page, Screen, useToast } from '../../../shared/ui';
-import type { ScreenProps } from '../../../workspace';
+import type { RouteProps } from '../../../workspace';
 import { ProfileCard } from '../components/ProfileCard';
 import { useProfiles, type ServerProfile } from '../profiles';
 
-export function ServersScreen({ navigation }: ScreenProps<'Servers'>) {
+export function ServersScreen({ navigation }: RouteProps<'Servers'>) {
   const { t } = useTranslation();
   const toast = useToast();
   const { store, switchTo, remove } = useProfiles();

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Banner, Button, Text } from '../../../shared/ui';
-import type { ScreenProps } from '../../../workspace';
+import type { RouteProps } from '../../../workspace';
 import { ServerForm } from '../components/ServerForm';
 import { useProfiles } from '../profiles';
 
 /** Shown while there is no workspace: no server is saved, or the active one has no token. */
-export function SetupScreen({ navigation }: ScreenProps<'Setup'>) {
+export function SetupScreen({ navigation }: RouteProps<'Setup'>) {
   const { t } = useTranslation();
   const profiles = useProfiles();
   const { active, token } = useStore(profiles.store);

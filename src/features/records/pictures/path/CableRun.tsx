@@ -3,11 +3,10 @@ import { View } from 'react-native';
 import { unusualStatus, type StagedCable } from '../../../../netbox/pictures/pathStages';
 import { typeLabel } from '../../../../netbox/records/labels';
 import { isSameRecord, type RecordRef } from '../../../../netbox/records/model';
-import { dotted } from '../../../../shared/format';
+import { dotted, spoken } from '../../../../shared/format';
 import { makeStyles, space } from '../../../../shared/theme';
 import { Chip, Tappable, Text } from '../../../../shared/ui';
 import { useLinks } from '../../../../workspace';
-import { spoken } from '../spoken';
 import { Strand, TRACK } from './Strand';
 
 const PLUG = { width: 14, height: 7, radius: 3 };

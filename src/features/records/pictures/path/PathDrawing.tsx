@@ -1,11 +1,11 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { missingLooks, withLooks, type CablePath } from '../../../../netbox/pictures/paths';
+import { missingLooks, withLooks } from '../../../../netbox/pictures/cableLooks';
+import type { CablePath } from '../../../../netbox/pictures/paths';
 import { cableWarnings, endingText, stagesOf } from '../../../../netbox/pictures/pathStages';
 import type { Stage, Stop } from '../../../../netbox/pictures/pathStages';
 import { pathOf, type RecordRef } from '../../../../netbox/records/model';
 import { space, TOUCH_TARGET } from '../../../../shared/theme';
-import { Placeholder } from '../../../../shared/ui';
+import { Loading, Placeholder } from '../../../../shared/ui';
 import { PartFailure, useResources } from '../../../../workspace';
 import { CableRun } from './CableRun';
 import { PathNote } from './PathNote';
@@ -79,17 +79,16 @@ export function PathDrawing({ path: named, subject }: { path: CablePath; subject
 
 /** The shortest path there is: two stops and a cable. */
 export function PathPlaceholder() {
-  const { t } = useTranslation();
   const stop = <Placeholder width="100%" height={TOUCH_TARGET + space.xs} />;
   return (
-    <View role="progressbar" aria-label={t('common.loading')} accessible style={styles.drawing}>
+    <Loading style={styles.drawing}>
       {stop}
       <View style={styles.comingCable}>
         <Placeholder width="36%" height={space.lg} />
         <Placeholder width="56%" />
       </View>
       {stop}
-    </View>
+    </Loading>
   );
 }
 

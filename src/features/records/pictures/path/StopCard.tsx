@@ -4,11 +4,10 @@ import { kindOf } from '../../../../netbox/kinds';
 import type { Stop } from '../../../../netbox/pictures/pathStages';
 import { typeLabel } from '../../../../netbox/records/labels';
 import { isSameRecord, pathOf, type RecordRef } from '../../../../netbox/records/model';
-import { dotted } from '../../../../shared/format';
+import { dotted, spoken } from '../../../../shared/format';
 import { makeStyles, radius, space } from '../../../../shared/theme';
 import { Icon, Tappable, Text, type IconName } from '../../../../shared/ui';
 import { useLinks } from '../../../../workspace';
-import { spoken } from '../spoken';
 import { TRACK } from './Strand';
 
 const ICON = 20;

@@ -38,7 +38,7 @@ export function Faceplate({ device, height, isFullDepth, mountedElsewhere }: Fac
   const edge = device.color ?? theme.outline;
   const ink = { color: fill ? readableOn(fill) : theme.ink };
   const hue = theme.hues[device.statusHue];
-  const depth = isFullDepth ? mountedElsewhere : t('pictures.rack.halfDepth');
+  const depth = isFullDepth ? mountedElsewhere : t('records.halfDepth');
   const isThin = room < ONE_LINE;
   const isTall = room >= TWO_LINES;
 

@@ -4,11 +4,10 @@ import { View } from 'react-native';
 import type { Face } from '../../../../netbox/pictures/rack';
 import { placeText } from '../../../../netbox/pictures/rackStretches';
 import type { RecordLink } from '../../../../netbox/records/model';
-import { dotted } from '../../../../shared/format';
+import { dotted, spoken } from '../../../../shared/format';
 import { makeStyles, space, typography } from '../../../../shared/theme';
 import { Icon, Tappable, Text } from '../../../../shared/ui';
 import { useLinks } from '../../../../workspace';
-import { spoken } from '../spoken';
 import { Faceplate } from './Faceplate';
 import type { Slot } from './layout';
 import { plate } from './plate';
@@ -72,7 +71,7 @@ export const SlotView = memo(function SlotView({ slot, face, isHighlighted }: Sl
         place,
         device.statusLabel,
         device.subtitle,
-        t(isFullDepth ? 'pictures.rack.fullDepth' : 'pictures.rack.halfDepth'),
+        t(isFullDepth ? 'records.fullDepth' : 'records.halfDepth'),
         mountedElsewhere,
         stretch.isReserved && t('pictures.rack.reserved'),
         isHighlighted && t('pictures.rack.highlighted'),

@@ -21,7 +21,7 @@ export interface Slot {
   target?: Band;
 }
 
-export interface RackLayout extends Record<Face, Slot[]> {
+interface RackLayout extends Record<Face, Slot[]> {
   unitHeight: number;
 }
 
