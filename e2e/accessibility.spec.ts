@@ -157,13 +157,12 @@ for (const [colorScheme, width] of [
 
     test('a screen that throws', async ({ page, user, check }) => {
       await user.start();
-      await user.tab('Settings').click();
       await page.evaluate(() => {
         window.services.clock.now = () => {
           throw new Error('The clock is broken');
         };
       });
-      await user.button(/^Servers/).click();
+      await user.tab('Settings').click();
       await check('This screen ran into a problem');
     });
   });

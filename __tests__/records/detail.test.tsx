@@ -197,11 +197,19 @@ describe('a large record shows a part and a way to the rest', () => {
       (_, line) => `Step ${line} of the long runbook`,
     ).join('\n\n');
     await openRecord(phone, Object.assign(one(netbox, 'ipam/vlans'), { comments }));
-    expect(screen.getAllByText(/^Step/).length).toBeLessThan(60);
+    expect((await screen.findAllByText(/^Step/)).length).toBeLessThan(60);
     await tap('Copy');
     expect(await phone.clipboard.read()).toBe(comments);
     await tap('Show more');
     expect(screen.getByText(/^Step 500 /)).toBeOnTheScreen();
+  });
+
+  test('a record does not wait for its comments', async () => {
+    const { phone, netbox } = await connected();
+    netbox.behaviour.fault = { kind: 'hang', match: 'fields=comments' };
+    await openRecord(phone, Object.assign(one(netbox, 'ipam/vlans'), { comments: 'Slow words' }));
+    expect(screen.getByText('VLAN ID')).toBeOnTheScreen();
+    expect(screen.queryByText('Slow words')).toBeNull();
   });
 
   test('a trunk with 4,000 VLANs', async () => {

@@ -5,7 +5,7 @@ import {
   customFieldGroups,
   definitionsFor,
 } from '../../src/netbox/records/customFields';
-import { recordDetail } from '../../src/netbox/records/detail';
+import { recordComments, recordDetail } from '../../src/netbox/records/detail';
 import { hierarchy } from '../../src/netbox/records/hierarchy';
 import { imagesOf } from '../../src/netbox/records/images';
 import { distinctRows, listPage, PAGE_ROWS, PREVIEW_ROWS } from '../../src/netbox/records/lists';
@@ -42,6 +42,7 @@ export type OpenDetail = Awaited<ReturnType<typeof openDetail>>;
 /** A record with its crumbs, custom fields and images, and the texts and links among them. */
 export async function openDetail(api: Api, ref: RecordRef) {
   const detail = await api.read(recordDetail(ref));
+  const comments = kindOf(ref.type).hasComments && (await api.read(recordComments(ref)));
   const crumbs = await api.read(hierarchy(detail));
   const own = definitionsFor(detail.customFields, await api.read(customFieldDefinitions));
   const definitions = await api.read(own);
@@ -55,6 +56,7 @@ export async function openDetail(api: Api, ref: RecordRef) {
     links: [...crumbs, ...values.flatMap(({ value }) => (value.as === 'links' ? value.links : []))],
     texts: [
       ...detailTexts(detail),
+      ...(comments ? [comments] : []),
       ...crumbs.flatMap(linkTexts),
       ...custom.flatMap(groupTexts),
       ...detail.relations.map(relation => relation.title),

@@ -1,7 +1,7 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ComponentType } from 'react';
 import { BookmarksScreen } from '../features/bookmarks';
-import { BrowseScreen, DetailScreen, ListScreen } from '../features/records';
+import { BrowseScreen, DetailScreen, ListScreen, useWarmUp } from '../features/records';
 import { SearchScreen } from '../features/search';
 import { useServerCheck } from '../features/servers';
 import { PreferencesScreen } from '../features/settings';
@@ -29,8 +29,9 @@ const SettingsTab = startingAt(PreferencesScreen);
 
 const tabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 
-function ServerCheck() {
+function BackgroundWork() {
   useServerCheck();
+  useWarmUp();
   return null;
 }
 
@@ -43,7 +44,7 @@ export function Home() {
         <Tabs.Screen name="Bookmarks" component={BookmarksTab} />
         <Tabs.Screen name="Settings" component={SettingsTab} />
       </Tabs.Navigator>
-      <ServerCheck />
+      <BackgroundWork />
     </>
   );
 }

@@ -44,6 +44,7 @@ export const cable: Kind = {
     const id = /^# ?(\d{1,15})$/.exec(text)?.[1];
     return id ? { also: { id } } : undefined;
   },
+  hasComments: true,
   groups: [
     { title: 'terminations', fields: ENDS.map(endField) },
     {

@@ -36,6 +36,7 @@ export const circuit: Kind = {
     subtitle: source => [source.link('provider'), source.link('type'), source.text('description')],
   },
   parents: ['provider'],
+  hasComments: true,
   groups: [
     {
       title: 'service',

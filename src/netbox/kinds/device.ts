@@ -76,6 +76,7 @@ export const device: Kind = {
       inChassis(source),
     ].flatMap(link => link ?? []),
   }),
+  hasComments: true,
   groups: [
     {
       title: 'overview',

@@ -49,6 +49,7 @@ export const ipAddress: Kind = {
     const cidr = `${address}/${address.includes(':') ? 128 : 32}`;
     return { network: { cidr, vrfId: source.link('vrf')?.id ?? null, isPrefix: false } };
   },
+  hasComments: true,
   groups: [
     { title: 'assignment', fields: [host('device'), host('virtual_machine'), assignment] },
     { title: 'address', fields: ['dns_name', routingTable, 'role', 'family', 'tenant', 'owner'] },

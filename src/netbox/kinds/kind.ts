@@ -61,6 +61,8 @@ export interface Kind {
   parents?: string[];
   /** Where those links alone do not tell its place. */
   placement?(source: Source): Partial<Placement>;
+  /** Its comments load apart from it, as they can be far larger than all the rest. */
+  hasComments?: boolean;
   groups?: GroupSpec[];
   relations?: RelationSpec[];
   hasImages?: boolean;

@@ -10,6 +10,7 @@ export const location: Kind = {
     subtitle: source => [source.link('site'), source.link('parent')],
   },
   parents: ['site', 'parent'],
+  hasComments: true,
   groups: [{ title: 'details', fields: ['facility', 'tenant', 'owner', 'slug'] }],
   relations: [
     { type: 'dcim/locations', by: 'parent_id', title: 'child_locations', rank: 'lead' },

@@ -50,6 +50,7 @@ export const prefix: Kind = {
     const facts = factsOf(source);
     return { network: facts && { cidr: facts.prefix, vrfId: facts.vrfId, isPrefix: true } };
   },
+  hasComments: true,
   groups: [
     { title: 'assignment', fields: [routingTable, 'scope', 'vlan', 'role'] },
     { title: 'details', fields: ['family', 'is_pool', 'mark_utilized', 'tenant', 'owner'] },

@@ -16,6 +16,7 @@ export const rack: Kind = {
     subtitle: source => [source.link('site'), source.link('location'), source.text('facility_id')],
   },
   parents: ['site', 'location'],
+  hasComments: true,
   groups: [
     { title: 'details', fields: ['facility_id', 'role', 'u_height', 'serial', 'asset_tag'] },
     {

@@ -10,6 +10,7 @@ export const site: Kind = {
     subtitle: source => [source.link('region'), source.text('facility')],
   },
   parents: ['region'],
+  hasComments: true,
   groups: [
     {
       title: 'address',

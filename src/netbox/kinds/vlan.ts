@@ -10,6 +10,7 @@ export const vlan: Kind = {
     subtitle: source => [source.link('site'), source.link('group'), source.text('description')],
   },
   parents: ['site', 'group'],
+  hasComments: true,
   groups: [
     {
       title: 'details',

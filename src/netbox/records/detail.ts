@@ -88,11 +88,20 @@ export function parseDetail(kind: Kind, id: number, answer: unknown): RecordDeta
   return { ...detail, fields: [...groups, rest].filter(group => group.fields.length > 0) };
 }
 
+export const recordComments = (ref: RecordRef): Resource<string | null> => ({
+  key: `comments:${pathOf(ref)}`,
+  async load(api) {
+    const params = { fields: 'comments', ...kindOf(ref.type).params };
+    return new Source(await api.get(pathOf(ref), params)).text('comments') ?? null;
+  },
+});
+
 export const recordDetail = (ref: RecordRef): Resource<RecordDetail> => ({
   key: `detail:${pathOf(ref)}`,
   async load(api) {
     const kind = kindOf(ref.type);
-    const params = { ...kind.params, ...(kind.omit && { omit: kind.omit.join(',') }) };
+    const omit = [...(kind.omit ?? []), ...(kind.hasComments ? ['comments'] : [])].join(',');
+    const params = { ...kind.params, ...(omit && { omit }) };
     const json = await api.get(pathOf(ref), params);
     const record = new Source(json);
     if (record.number('id') !== ref.id && !record.self()) throw new Failure({ kind: 'notApi' });

@@ -50,7 +50,7 @@ export const DetailPage = memo(function DetailPage(props: DetailPageProps) {
         <FieldsSection key={group.title} {...group} />
       ))}
       {Object.keys(record.customFields).length > 0 && <CustomFields values={record.customFields} />}
-      {record.comments && <Comments text={record.comments} />}
+      <Comments record={record} />
       {relations(false)}
       <DetailFooter record={record} />
     </GrowingPage>

@@ -25,3 +25,11 @@ export function useHeadStart(link: RecordLink) {
     for (const resource of resources) if (resource) prefetch(resource, 'soon');
   }, [link, prefetch]);
 }
+
+/** Loads what nearly every detail needs, at launch, behind the first screen's own requests. */
+export function useWarmUp() {
+  const { prefetch } = useWorkspace();
+  useEffect(() => {
+    for (const resource of [regionTree, customFieldDefinitions]) prefetch(resource, 'soon');
+  }, [prefetch]);
+}
