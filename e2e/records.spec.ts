@@ -154,7 +154,10 @@ test('a record added between two visits makes no row go missing', async ({
 test('where two pages meet, both are kept up to date', async ({ page, user, netbox }) => {
   netbox.data.endpoints['dcim/devices'].records = all(netbox, 'dcim/devices').slice(0, 52);
   const { devices, last } = await openDevices({ user, netbox });
-  await (await user.scrollTo(last)).click();
+  await user.scrollTo(last);
+  // FlashList counts a row as in view once it has been there for 250 ms.
+  await page.waitForTimeout(1000);
+  await last.click();
   await user.section('Overview').waitFor();
   devices[48].name = 'renamed-above';
   devices[51].name = 'renamed-below';
