@@ -55,14 +55,8 @@ export function createImageStore(
     },
   });
 
-  async function download(request: ImageRequest, draft: string) {
-    const { url, name, signal } = request;
+  async function download({ url, name, signal, onProgress }: ImageRequest, draft: string) {
     if (url === null) throw new Failure({ kind: 'offline' });
-    let hasBegun = false;
-    function onProgress(received: number, total: number | null) {
-      hasBegun = received > 0;
-      request.onProgress(received, total);
-    }
     try {
       onProgress(0, null);
       const bytes = await client.download(folder, { url, name: draft, signal, onProgress });
@@ -72,7 +66,7 @@ export function createImageStore(
       await bestEffort(folder.remove(draft));
       // Only an API call tells the workspace that the server has gone, and so when it is back.
       if (!failedWith(error, 'cancelled', 'tooLarge')) void bestEffort(client.get('status'));
-      throw hasBegun && failedWith(error, 'unreachable') ? new Failure({ kind: 'cutOff' }) : error;
+      throw error;
     }
   }
 

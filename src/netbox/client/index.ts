@@ -1,6 +1,6 @@
 import type { Services } from '../../shared/services';
 import type { ImageDownload, ImageFolder } from '../../shared/services/imageFiles';
-import { asFailure, Failure } from '../failure';
+import { asFailure, failedWith, Failure } from '../failure';
 import type { Params } from '../resource';
 import { readAnswer } from './answer';
 import { createAttempts, type AttemptOptions } from './attempt';
@@ -68,7 +68,8 @@ export function createClient(
   /** Writes an image into the folder and gives its size. After a failure the file is no image. */
   async function download(folder: ImageFolder, job: Omit<ImageDownload, 'headers'>) {
     const url = imageTarget(baseUrl, job.url);
-    const file = await attempts.run({ signal: job.signal, priority: 'idle' }, attempt =>
+    let hasBegun = false;
+    const arriving = attempts.run({ signal: job.signal, priority: 'idle' }, attempt =>
       attempt.inTurn(async () => {
         attempt.startTimer();
         const result = await folder.download({
@@ -79,6 +80,7 @@ export function createClient(
           onProgress(received, total) {
             attempt.startTimer();
             attempt.limitSize(Math.max(received, total ?? 0), IMAGE_LIMIT_MB);
+            hasBegun = received > 0;
             job.onProgress(received, total);
           },
         });
@@ -86,6 +88,9 @@ export function createClient(
         return result;
       }),
     );
+    const file = await arriving.catch((error: unknown) => {
+      throw hasBegun && failedWith(error, 'unreachable') ? new Failure({ kind: 'cutOff' }) : error;
+    });
     // Object storage often serves images as plain bytes.
     const isImage = /^image\/|octet-stream/i.test(file.contentType);
     if (file.status >= 500) throw new Failure({ kind: 'server', status: file.status });
