@@ -1,10 +1,8 @@
 import { LOGINS } from '../dev/netbox/logins';
 import { audit } from './support/audit';
-import { test as base, expect } from './support/fixtures';
+import { all, test as base, expect } from './support/fixtures';
 
 const MAIN_TYPES = LOGINS['ten-types'].user.reads;
-
-const all = (netbox, type) => netbox.data.endpoints[type].records;
 
 const test = base.extend({
   /** Audits the screen once these words show. A fault does not end the tour. */

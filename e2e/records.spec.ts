@@ -1,6 +1,5 @@
-import { expect, test } from './support/fixtures';
+import { all, expect, test } from './support/fixtures';
 
-const all = (netbox, type) => netbox.data.endpoints[type].records;
 const nameOf = device => device.name ?? device.display;
 
 const pageOffsets = netbox =>

@@ -1,6 +1,4 @@
-import { expect, test } from './support/fixtures';
-
-const all = (netbox, type) => netbox.data.endpoints[type].records;
+import { all, expect, test } from './support/fixtures';
 
 test('Acceptance check 7: Search', async ({ page, user, netbox }) => {
   await user.start();

@@ -7,6 +7,8 @@ import { builtPreview } from './build';
 
 export { expect };
 
+export const all = (netbox, type) => netbox.data.endpoints[type].records;
+
 /** Each test has a stand-in and a preview of its own, and fails on any uncaught error. */
 export const test = base.extend({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.

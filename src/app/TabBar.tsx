@@ -1,7 +1,15 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { column, makeStyles, mostTextScale, radius, space, useTheme } from '../shared/theme';
+import { View } from 'react-native';
+import {
+  bottomBar,
+  column,
+  makeStyles,
+  mostTextScale,
+  radius,
+  space,
+  useTheme,
+} from '../shared/theme';
 import { Icon, Tappable, Text } from '../shared/ui';
 
 const ICONS = {
@@ -58,11 +66,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 }
 
 const useStyles = makeStyles(theme => ({
-  bar: {
-    borderTopWidth: StyleSheet.hairlineWidth,
-    borderColor: theme.line,
-    backgroundColor: theme.panel,
-  },
+  bar: bottomBar(theme),
   tabs: { ...column, flexDirection: 'row' },
   tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: 6 },
   icon: { paddingHorizontal: space.lg, paddingVertical: 2, borderRadius: radius.md },

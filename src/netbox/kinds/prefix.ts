@@ -1,11 +1,11 @@
-import type { Picture } from '../records/model';
+import type { PrefixPicture } from '../records/model';
 import type { Source } from '../records/source';
 import { contacts, IPAM_HUES, journal, routingTable, searchByAddress, vrfOrGlobal } from './common';
 import type { Kind, RelationSpec } from './kind';
 
 const isContainer = (source: Source) => source.choice('status')?.value === 'container';
 
-function factsOf(source: Source): Extract<Picture, { of: 'prefix' }> | undefined {
+function factsOf(source: Source): PrefixPicture | undefined {
   const cidr = source.text('prefix');
   if (!cidr) return undefined;
   return {

@@ -1,6 +1,6 @@
 import { t } from '../../i18n';
 import { Failure, ifReadable } from '../failure';
-import type { Field, Picture } from '../records/model';
+import type { Field, PrefixPicture } from '../records/model';
 import { getPage, LARGEST_PAGE } from '../records/pages';
 import type { Source } from '../records/source';
 import type { Api, Params, Resource } from '../resource';
@@ -15,8 +15,6 @@ import {
   usablePart,
   type Span,
 } from './addressSpace';
-
-export type PrefixPicture = Extract<Picture, { of: 'prefix' }>;
 
 export const MOST_ROWS = 2000;
 

@@ -91,6 +91,8 @@ export type Picture =
       childCount: number;
     };
 
+export type PrefixPicture = Extract<Picture, { of: 'prefix' }>;
+
 export interface RecordDetail extends RecordSummary, Placement {
   description: string | null;
   fields: FieldGroup[];

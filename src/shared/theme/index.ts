@@ -15,3 +15,10 @@ export function makeStyles<T extends StyleSheet.NamedStyles<T>>(build: (theme: T
     return useTheme().dark ? dark : light;
   };
 }
+
+/** The ground of a bar along the bottom of the screen. */
+export const bottomBar = (theme: Theme) => ({
+  borderTopWidth: StyleSheet.hairlineWidth,
+  borderColor: theme.line,
+  backgroundColor: theme.panel,
+});

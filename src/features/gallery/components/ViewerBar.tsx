@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { column, makeStyles, space } from '../../../shared/theme';
+import { bottomBar, column, makeStyles, space } from '../../../shared/theme';
 import { Button, IconButton, Text } from '../../../shared/ui';
 import type { Paging } from '../hooks/usePager';
 import { placeText } from '../wording';
@@ -36,11 +36,7 @@ export function ViewerBar({ index, count, onTurn, onClose }: Paging) {
 }
 
 const useStyles = makeStyles(theme => ({
-  bar: {
-    borderTopWidth: StyleSheet.hairlineWidth,
-    borderColor: theme.line,
-    backgroundColor: theme.panel,
-  },
+  bar: bottomBar(theme),
   controls: {
     ...column,
     flexDirection: 'row',

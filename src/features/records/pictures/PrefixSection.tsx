@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { exactCountText } from '../../../netbox/pictures/addressSpace';
 import { addressFields, MOST_ROWS, prefixUsage } from '../../../netbox/pictures/prefix';
-import type { PrefixPicture, PrefixUsage } from '../../../netbox/pictures/prefix';
+import type { PrefixUsage } from '../../../netbox/pictures/prefix';
+import type { PrefixPicture } from '../../../netbox/records/model';
 import { numberText } from '../../../shared/format';
 import { Panel, Section } from '../../../shared/ui';
 import { UnloadedSection, useResource } from '../../../workspace';
